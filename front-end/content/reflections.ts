@@ -8,28 +8,28 @@ export type MoodLevel = 'low' | 'okay' | 'high';
 export const REFLECTIONS: Record<MoodLevel, string[][]> = {
   low: [
     [
-      'It began {mood}, and you still came back to close it.',
+      'The day felt {mood}, and you still came back to close it.',
       '{aMood} day asks enough without a list.',
       'You felt {mood} and said so, and that is enough.',
       'Nothing more is needed from {aMood} day.',
       'The small things can wait, and you can rest.',
     ],
     [
-      'You started {mood} and still did one small thing.',
+      'You felt {mood} and still did one small thing.',
       'One thing on {aMood} day weighs more than it looks.',
       '{aMood} start, and one thing done all the same.',
       'You found room for one thing, even feeling {mood}.',
       'One small thing was the right size for today.',
     ],
     [
-      'You began {mood} and still did two small things.',
+      'You felt {mood} and still did two small things.',
       'Two things happened, even from {aMood} start.',
       'Feeling {mood} came along, and so did two small things.',
       'Two small things is a lot to lift on {aMood} day.',
       '{aMood} start was not the whole story.',
     ],
     [
-      'You started {mood} and did all three anyway.',
+      'You felt {mood} and did all three anyway.',
       'Three small things on {aMood} day, and now rest.',
       'The day began {mood}, and you met it piece by piece.',
       'All three happened without waiting for a better mood.',
@@ -56,7 +56,7 @@ export const REFLECTIONS: Record<MoodLevel, string[][]> = {
       'You started okay and moved two things along.',
       'Two things done, and the rest of the day was yours.',
       'A middling start turned into two things done.',
-      'Two small things are behind you, so the day can be too.',
+      'Two small things are done, and the day can be too.',
     ],
     [
       'Okay turned out to be enough for all three.',
@@ -69,7 +69,7 @@ export const REFLECTIONS: Record<MoodLevel, string[][]> = {
   high: [
     [
       '{aMood} start needs nothing to show for it.',
-      'You began {mood}, and the day took its own route.',
+      'You felt {mood}, and the day took its own route.',
       'The plan stayed home, and the {mood} start still counts.',
       'Feeling {mood} was worth writing down by itself.',
       'Some {mood} days are not for lists.',
@@ -78,21 +78,21 @@ export const REFLECTIONS: Record<MoodLevel, string[][]> = {
       '{aMood} start, and one small thing to keep from it.',
       'You felt {mood} and gave some of it to one thing.',
       'One thing done left room for the rest of the day.',
-      'The day began {mood} and got one small thing as well.',
+      '{aMood} mood, with one small thing to go with it.',
       'One small thing came out of {aMood} start.',
     ],
     [
       'You turned {aMood} start into two small things.',
-      'Two things done on a day that began {mood}.',
+      '{aMood} mood found two things to do with itself.',
       'Some of that {mood} mood went into two real things.',
       '{aMood} start and two things done is a day to keep.',
       'You felt {mood}, and two things are further along.',
     ],
     [
-      '{aMood} start, three small things, and now the night.',
-      'You began {mood} and saw all three through.',
+      '{aMood} start, three small things, and a day to put down.',
+      'You felt {mood} and saw all three through.',
       'The mood and the plan went the same way today.',
-      'All three happened, on a day that began {mood}.',
+      '{aMood} start carried through to all three.',
       'Keep this one: {aMood} start and all three done.',
     ],
   ],
@@ -100,7 +100,7 @@ export const REFLECTIONS: Record<MoodLevel, string[][]> = {
 
 /** For a day whose done tasks all belong to one area. `{area}` is the area's name. */
 export const SINGLE_AREA_REFLECTIONS = [
-  'You began {mood} and made some time for {area}.',
+  'You felt {mood} and made some time for {area}.',
   '{aMood} start, and a little of the day went to {area}.',
 ];
 
@@ -120,7 +120,7 @@ export const QUIET_REFLECTIONS = [
   'Nothing more is asked of you tonight.',
   "You don't have to hold all of this alone tonight.",
   'Be as gentle with yourself as you can tonight.',
-  'You put some of it into words, and that matters.',
+  'You came back to check in, and that matters.',
   'If tonight is hard, let someone be there with you.',
   'Go gently tonight, and reach for someone if you need to.',
 ];

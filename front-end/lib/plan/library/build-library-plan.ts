@@ -4,7 +4,6 @@ import { createReasonBuilder } from './create-reason-builder';
 import { findMentions, mentionsBereavement } from './find-mentions';
 import { selectDayLine } from './select-day-line';
 import { selectTasks, type SelectedTask, type SelectionContext } from './select-tasks';
-import { getEpochDay } from './variation';
 
 export interface LibraryPlanInput extends MorningAnswers {
   date: DateString;
@@ -23,7 +22,7 @@ export function buildLibraryPlan(input: LibraryPlanInput): Plan {
   const answerText = `${planInput}\n${moodNote}`;
   const isQuiet = safetyFlag || mentionsBereavement(answerText);
   const context: SelectionContext = {
-    seed: date,
+    date,
     mood,
     hour,
     areas: areasToday,
@@ -31,7 +30,7 @@ export function buildLibraryPlan(input: LibraryPlanInput): Plan {
     isQuiet,
     recentDays,
   };
-  const buildReason = createReasonBuilder({ mood, isQuiet, epochDay: getEpochDay(date) });
+  const buildReason = createReasonBuilder(context);
 
   function buildTaskContent(selected: SelectedTask): TaskContent {
     const { text, durationMinutes } = selected.task;

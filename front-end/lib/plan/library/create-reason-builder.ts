@@ -1,86 +1,70 @@
-import {
-  AREA_PHRASES,
-  FEELING_TEMPLATES,
-  MOOD_TEMPLATES,
-  QUIET_TEMPLATES,
-  SHORT_TEMPLATES,
-  SUBJECT_TEMPLATES,
-} from '@/content/reasons';
-import { TOPIC_TERMS } from '@/content/topics';
+import { AREA_NOUNS } from '@/content/area-nouns';
+import { MENTION_TEMPLATES, QUIET_REASONS } from '@/content/reasons';
+import type { LibraryTask } from '@/content/tasks/library-task';
 import type { Mood } from '@/types/journal';
 
 import type { Mention } from './find-mentions';
 import { getMoodLevel } from './mood-level';
-import type { SelectedTask } from './select-tasks';
+import type { SelectedTask, SelectionContext } from './select-tasks';
 import { fillTemplate, getMoodValues } from './template';
-import { getCyclicItem, rotateItems } from './variation';
+import { findMaxItem, getCyclicItem, getEpochDay, hashToFraction } from './variation';
 
 /** Two lines on a task card. */
 export const MAX_REASON_LENGTH = 95;
 
-interface ReasonContext {
-  mood: Mood;
-  isQuiet: boolean;
-  epochDay: number;
+const REPEATED_MOOD_PHRASE_PENALTY = 2;
+const REPEATED_REASON_PENALTY = 3;
+const FULL_REASON_BONUS = 0.5;
+
+function listReasonTemplates(task: LibraryTask, mood: Mood): string[] {
+  const { shortReason, reasons, lowMoodReasons = [] } = task;
+  return [shortReason, ...(getMoodLevel(mood) === 'low' ? lowMoodReasons : reasons)];
 }
 
-function formatTopic({ kind, label, topic }: Mention, mood: Mood): string {
-  if (kind === 'subject') return label;
-  const isPositiveMood = getMoodLevel(mood) !== 'low';
-  const isPositiveFeeling = TOPIC_TERMS[topic].isPositive ?? false;
-  return `${getMoodValues(mood).mood} ${isPositiveMood === isPositiveFeeling ? 'and' : 'but'} ${label}`;
+function formatMention({ kind, label }: Mention, variantIndex: number): string {
+  return fillTemplate(getCyclicItem(MENTION_TEMPLATES[kind], variantIndex), { topic: label });
 }
 
-function getTemplates({ mood, isQuiet }: ReasonContext, mention: Mention | undefined): string[] {
-  if (isQuiet) return QUIET_TEMPLATES;
-  if (!mention) return MOOD_TEMPLATES[mood];
-  return mention.kind === 'feeling' ? FEELING_TEMPLATES : SUBJECT_TEMPLATES;
+/** Examples: `{aMood} day`, `{aMood} start`, `{mood}`. */
+function getMoodPhrase(template: string): string | undefined {
+  return /\{aMood\} \w+|\{mood\}/.exec(template)?.[0];
 }
 
-function hasRepeatedWord(text: string): boolean {
-  const words = text.toLowerCase().match(/\b(?:[a-z]{4,}|day|one)\b/g) ?? [];
-  return new Set(words).size < words.length;
-}
-
-function moveUsedToEnd(items: string[], usedItems: Set<string>): string[] {
-  return [
-    ...items.filter((item) => !usedItems.has(item)),
-    ...items.filter((item) => usedItems.has(item)),
-  ];
-}
-
-/** Returns a function that builds one plan's reasons, preferring wording that it has not used. */
-export function createReasonBuilder(context: ReasonContext): (selected: SelectedTask) => string {
-  const { mood, epochDay } = context;
+/** Returns a function that builds one plan's reasons in order, varying their wording. */
+export function createReasonBuilder(context: SelectionContext): (selected: SelectedTask) => string {
+  const { date, mood, isQuiet, recentDays } = context;
   const moodValues = getMoodValues(mood);
-  const usedWording = new Set<string>();
+  const epochDay = getEpochDay(date);
+  const recentTasks = recentDays.flatMap((day) => day.tasks);
+  const usedTemplates: string[] = [];
+
+  function scoreTemplate(template: string, task: LibraryTask): number {
+    const previousReason = recentTasks.find(({ text }) => text === task.text)?.reason;
+    const moodPhraseCount = usedTemplates.filter(
+      (used) => getMoodPhrase(used) === getMoodPhrase(template),
+    ).length;
+    return (
+      hashToFraction(date + template) +
+      (template === task.shortReason ? 0 : FULL_REASON_BONUS) -
+      moodPhraseCount * REPEATED_MOOD_PHRASE_PENALTY -
+      (previousReason?.endsWith(fillTemplate(template, moodValues)) ? REPEATED_REASON_PENALTY : 0)
+    );
+  }
 
   return function buildReason({ task, area, mention }) {
-    // Three reasons are visible per day, so the next day starts three templates later.
-    const templates = moveUsedToEnd(
-      rotateItems(getTemplates(context, mention), epochDay * 3),
-      usedWording,
-    );
-    const phrases = moveUsedToEnd(
-      rotateItems(AREA_PHRASES[area], epochDay + task.text.length),
-      usedWording,
-    );
-    const benefits = rotateItems(task.benefits, epochDay);
-    const values = { ...moodValues, topic: mention ? formatTopic(mention, mood) : '' };
-
-    for (const template of templates) {
-      for (const phrase of phrases) {
-        for (const benefit of benefits) {
-          const reason = fillTemplate(template, { ...values, area: phrase, benefit });
-          if (reason.length > MAX_REASON_LENGTH || hasRepeatedWord(reason)) continue;
-          usedWording.add(template).add(phrase);
-          return reason;
-        }
-      }
+    if (isQuiet) {
+      // Three reasons are visible per day, so the next day starts three templates later.
+      const template = getCyclicItem(QUIET_REASONS, epochDay * 3 + usedTemplates.length);
+      usedTemplates.push(template);
+      return fillTemplate(template, { ...moodValues, area: AREA_NOUNS[area] });
     }
-    return fillTemplate(SHORT_TEMPLATES[mention?.kind ?? 'mood'], {
-      ...values,
-      area: getCyclicItem(phrases, 0),
-    });
+
+    const prefix = mention ? `${formatMention(mention, epochDay + usedTemplates.length)} ` : '';
+    const fittingTemplates = listReasonTemplates(task, mood).filter(
+      (template) => prefix.length + fillTemplate(template, moodValues).length <= MAX_REASON_LENGTH,
+    );
+    const template = findMaxItem(fittingTemplates, (candidate) => scoreTemplate(candidate, task));
+    usedTemplates.push(template);
+    return prefix + fillTemplate(template, moodValues);
   };
 }

@@ -28,6 +28,7 @@ function compileMatchers(topic: Topic): { mention: Mention; pattern: RegExp }[] 
 }
 
 const MATCHERS = (Object.keys(TOPIC_TERMS) as Topic[]).flatMap(compileMatchers);
+const RELATIONSHIP_TOPICS: Topic[] = ['family', 'friends', 'partner', 'children'];
 const BEREAVEMENT = compileWholeWords(BEREAVEMENT_TERMS);
 const CLAUSE_BOUNDARY =
   /[.,;:!?\n()–—]| - |\b(?:but|though|although|because|yet)\b|\b(?:and|so) (?=i\b|im\b)/;
@@ -71,12 +72,13 @@ function findClauseMentions(clause: string): Mention[] {
 
 /** Returns the first mention of each topic in `text`, in clause order. */
 export function findMentions(text: string): Mention[] {
-  return splitClauses(text)
-    .flatMap(findClauseMentions)
-    .filter(
-      ({ topic }, index, mentions) =>
-        mentions.findIndex((other) => other.topic === topic) === index,
-    );
+  const mentions = splitClauses(text).flatMap(findClauseMentions);
+  const topics = mentions.map(({ topic }) => topic);
+  // After "a fight with my sister", a cheerful message to her is the wrong suggestion.
+  const excludedTopics = topics.includes('conflict') ? RELATIONSHIP_TOPICS : [];
+  return mentions.filter(
+    ({ topic }, index) => topics.indexOf(topic) === index && !excludedTopics.includes(topic),
+  );
 }
 
 export function mentionsBereavement(text: string): boolean {

@@ -13,14 +13,14 @@ function listTopicLines({ mood, mentions }: SelectionContext): string[] {
 }
 
 export function selectDayLine(context: SelectionContext): string {
-  const { mood, isQuiet, recentDays, seed } = context;
+  const { mood, isQuiet, recentDays, date } = context;
   const recentLines = recentDays.map((day) => day.dayLine);
-  if (isQuiet) return pickUnusedText(QUIET_DAY_LINES, recentLines, seed);
+  if (isQuiet) return pickUnusedText(QUIET_DAY_LINES, recentLines, date);
 
   const topicLines = listTopicLines(context).filter((line) => !recentLines.includes(line));
   return pickUnusedText(
     topicLines.length > 0 ? topicLines : DAY_LINES_BY_MOOD[mood],
     recentLines,
-    seed,
+    date,
   );
 }

@@ -1,18 +1,18 @@
 import { TASKS_BY_AREA } from '@/content/tasks';
 import type { LibraryTask } from '@/content/tasks/library-task';
-import type { Area, Day, Mood } from '@/types/journal';
+import type { Area, DateString, Day, Mood } from '@/types/journal';
 
 import type { Mention } from './find-mentions';
 import { getMoodLevel } from './mood-level';
 import { findMaxItem, hashToFraction } from './variation';
 
 export interface SelectionContext {
-  seed: string;
+  date: DateString;
   mood: Mood;
   hour: number;
   areas: Area[];
   mentions: Mention[];
-  /** Restricts the selection to gentle tasks and prefers the shortest. */
+  /** Restricts the selection to gentle tasks and prefers the minimal ones. */
   isQuiet: boolean;
   recentDays: Day[];
 }
@@ -36,26 +36,26 @@ const LAST_DAYLIGHT_HOUR = 16;
 // then a topic match, then older repeats, effort and a seeded tiebreak.
 const REPEATED_AREA_PENALTY = 1000;
 const RECENCY_PENALTIES = [400, 250, 70, 50, 40, 34, 30, 26, 22, 18, 15, 12, 10, 8];
-const MATCH_BONUS = { subject: 130, feeling: 110 };
-const TOPIC_RANK_PENALTY = 8;
+const MATCH_BONUS = { subject: 170, feeling: 130 };
+const TOPIC_RANK_PENALTY = 15;
 const RECENT_AREA_PENALTY = 8;
 const HIGH_MOOD_EFFORT_BONUS = 12;
-const QUIET_PENALTY_PER_MINUTE = 6;
+const QUIET_MINIMAL_EFFORT_BONUS = 500;
 const MAX_TIEBREAK_SCORE = 20;
 
 function isEligible(task: LibraryTask, { mood, hour, isQuiet }: SelectionContext): boolean {
   const isDaylight = hour >= FIRST_DAYLIGHT_HOUR && hour <= LAST_DAYLIGHT_HOUR;
   const needsGentleTask = isQuiet || getMoodLevel(mood) === 'low';
-  return (task.isGentle || !needsGentleTask) && (isDaylight || !task.needsDaylight);
+  return (task.effort !== 'moderate' || !needsGentleTask) && (isDaylight || !task.needsDaylight);
 }
 
 function getEffortScore(task: LibraryTask, { mood, isQuiet }: SelectionContext): number {
-  if (isQuiet) return -task.durationMinutes * QUIET_PENALTY_PER_MINUTE;
-  return getMoodLevel(mood) === 'high' && !task.isGentle ? HIGH_MOOD_EFFORT_BONUS : 0;
+  if (isQuiet) return task.effort === 'minimal' ? QUIET_MINIMAL_EFFORT_BONUS : 0;
+  return getMoodLevel(mood) === 'high' && task.effort === 'moderate' ? HIGH_MOOD_EFFORT_BONUS : 0;
 }
 
 function listCandidates(context: SelectionContext): Candidate[] {
-  const { areas, recentDays, seed } = context;
+  const { areas, recentDays, date } = context;
   return areas.flatMap((area) => {
     const isRecentArea = recentDays[0]?.tasks.some((task) => task.area === area);
     return TASKS_BY_AREA[area]
@@ -66,7 +66,7 @@ function listCandidates(context: SelectionContext): Candidate[] {
         );
         const baseScore =
           getEffortScore(task, context) +
-          hashToFraction(seed + task.text) * MAX_TIEBREAK_SCORE -
+          hashToFraction(date + task.text) * MAX_TIEBREAK_SCORE -
           (RECENCY_PENALTIES[lastUseIndex] ?? 0) -
           (isRecentArea ? RECENT_AREA_PENALTY : 0);
         return { task, area, baseScore };

@@ -8,7 +8,7 @@ export function fillTemplate(template: string, values: TemplateValues): string {
   return template.replace(/\{(\w+)\}/g, (_, name: string, offset: number) => {
     const value = values[name]?.toString();
     if (value === undefined) throw new Error(`values has no "${name}" for template "${template}"`);
-    const startsSentence = offset === 0 || /[.?] $/.test(template.slice(offset - 2, offset));
+    const startsSentence = /(^|[.?] )“?$/.test(template.slice(0, offset));
     return startsSentence ? value.charAt(0).toUpperCase() + value.slice(1) : value;
   });
 }

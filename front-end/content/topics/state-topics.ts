@@ -1,0 +1,114 @@
+import type { TopicTerms } from './topic-terms';
+
+export const STATE_TOPICS = {
+  tiredness: {
+    feelings: [
+      'tired',
+      'exhausted',
+      'drained',
+      'sleepy',
+      'groggy',
+      'knackered',
+      'worn out',
+      'weary',
+      'shattered',
+      'burnt out',
+      'burned out',
+      'sluggish',
+      'wiped out',
+    ],
+    subjects: { tiredness: '(no|low|zero|little) energy|running on (empty|fumes)|fatigued?' },
+  },
+  sleep: {
+    subjects: {
+      'poor sleep':
+        'slept (so |really |very |pretty )?(badly|poorly|terribly|awfully)|(couldnt|cant|cannot|didnt|could not|did not) (really |get to |fall )?a?sleep(?! in)|(barely|hardly|havent|not) (really )?slept|not sleeping|(bad|poor|broken|no|little|not enough|not much) sleep|insomnia',
+      'a rough night':
+        '(rough|bad|restless|sleepless) night|(up|awake) (all|half the) night|kept waking|nightmares?',
+      'a short night': 'short night|stayed up (too |so )?late',
+    },
+  },
+  worry: {
+    feelings: [
+      'anxious',
+      'worried',
+      'nervous',
+      'stressed',
+      'tense',
+      'uneasy',
+      'on edge',
+      'scared',
+      'wired',
+      'panicky',
+      'jittery',
+    ],
+    subjects: {
+      worry: 'worry(ing)?|worries|anxiety|overthinking|dread(ing)?',
+      stress: 'stress(ful|ing)?',
+    },
+  },
+  distraction: {
+    feelings: ['scattered', 'distracted', 'foggy', 'unfocused', 'frazzled', 'restless'],
+    subjects: {
+      focus: '(cant|cannot|hard to|need to) (focus|concentrate)|all over the place|brain fog',
+    },
+  },
+  overload: {
+    feelings: ['busy', 'overwhelmed', 'swamped', 'rushed', 'overloaded', 'stretched thin'],
+    subjects: {
+      'a full plate':
+        '(too much|so much|lots|loads|a lot) (to do|going on|on my plate|on today)|(packed|full|hectic) (day|schedule|week)',
+    },
+  },
+  loneliness: {
+    feelings: ['lonely', 'isolated', 'left out', 'homesick'],
+    subjects: {
+      loneliness: 'loneliness|feel(ing)? (so |very )?alone|(no one|nobody) to talk to|no friends',
+    },
+  },
+  sadness: {
+    feelings: ['sad', 'tearful', 'upset', 'miserable', 'gloomy', 'numb', 'fragile', 'unhappy'],
+    subjects: {
+      'feeling flat': '(feel|feeling|bit|pretty) flat',
+      'feeling down': '(feel|feeling|bit) down',
+    },
+  },
+  irritation: {
+    feelings: ['angry', 'annoyed', 'irritable', 'irritated', 'frustrated', 'grumpy', 'fed up'],
+  },
+  procrastination: {
+    feelings: ['unmotivated'],
+    subjects: {
+      'putting it off': 'procrastinat(e|ed|ing|ion)|putting (it |this |that |things )?off',
+      'feeling stuck': '(im|feel|feeling) stuck(?! in| at| with)|stuck on|cant (get started|start)',
+    },
+  },
+  boredom: { feelings: ['bored', 'uninspired', 'in a rut'] },
+  soreness: {
+    feelings: ['sore', 'stiff', 'achy'],
+    subjects: {
+      aches: 'aches|aching|(back|neck|shoulder|knee)s? (pain|hurts?|ache)|backache',
+    },
+  },
+  illness: {
+    feelings: ['unwell', 'run down', 'under the weather', 'hungover'],
+    subjects: {
+      'feeling ill': '(feel|feeling|im|off) (ill|sick)(?! of| and tired)|flu|fever',
+      'a cold': '(have|got|with|caught) a cold(?! shower| drink)',
+      'a headache': 'headaches?|migraines?',
+    },
+  },
+  energy: {
+    isPositive: true,
+    feelings: ['rested', 'refreshed', 'energised', 'energized', 'energetic', 'motivated'],
+    subjects: {
+      'sleeping well': 'slept (so |really |very )?(well|great)',
+      'having energy': '(full|lots|plenty) of energy',
+    },
+  },
+  hope: {
+    isPositive: true,
+    feelings: ['hopeful', 'excited', 'optimistic', 'happy', 'grateful', 'cheerful'],
+  },
+  calm: { isPositive: true, feelings: ['steady', 'calm', 'relaxed', 'peaceful', 'settled'] },
+} satisfies Record<string, TopicTerms>;
