@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const BODY_TASKS: LibraryTask[] = [
   {
     text: 'Drink a glass of water, slowly',
+    pastTense: 'drank a slow glass of water',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['tiredness', 'illness', 'sleep'],
@@ -15,6 +16,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Let your shoulders drop and roll them five times',
+    pastTense: 'let your shoulders drop',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['soreness', 'worry', 'deadline'],
@@ -27,6 +29,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Wash your face with cool water',
+    pastTense: 'washed your face with cool water',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sleep', 'tiredness', 'irritation'],
@@ -39,6 +42,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Eat something simple, away from a screen',
+    pastTense: 'ate away from a screen',
     durationMinutes: 10,
     effort: 'gentle',
     topics: ['food', 'overload'],
@@ -51,6 +55,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Open a window and take five slow breaths',
+    pastTense: 'took five breaths at an open window',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['worry', 'distraction', 'sleep'],
@@ -63,6 +68,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Unclench your jaw, then your hands',
+    pastTense: 'unclenched your jaw and hands',
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['irritation', 'worry', 'meetings'],
@@ -75,6 +81,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Change into something clean and comfortable',
+    pastTense: 'changed into something comfortable',
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'illness'],
@@ -87,6 +94,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Stretch whichever part of you asks first',
+    pastTense: 'had a stretch',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['soreness', 'exercise', 'calm'],
@@ -99,6 +107,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Step outside and get daylight on your face',
+    pastTense: 'stepped out into the daylight',
     durationMinutes: 5,
     effort: 'gentle',
     needsDaylight: true,
@@ -112,6 +121,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Go once round the block, at any pace',
+    pastTense: 'went once round the block',
     durationMinutes: 10,
     effort: 'moderate',
     needsDaylight: true,
@@ -124,6 +134,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Move to one whole song',
+    pastTense: 'moved to a whole song',
     durationMinutes: 4,
     effort: 'moderate',
     topics: ['energy', 'boredom', 'hope', 'exercise'],
@@ -135,6 +146,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give ten minutes to a kind of exercise you like',
+    pastTense: 'did ten minutes of exercise you like',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['exercise', 'energy'],
@@ -146,6 +158,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Add a fruit or vegetable to your next meal',
+    pastTense: 'added a fruit or vegetable to a meal',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['food', 'calm'],
@@ -157,6 +170,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: "Take the long way to somewhere you're going",
+    pastTense: 'took the long way round',
     durationMinutes: 15,
     effort: 'moderate',
     needsDaylight: true,
@@ -169,6 +183,7 @@ export const BODY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Move about for two minutes between two jobs',
+    pastTense: 'moved about between two jobs',
     durationMinutes: 2,
     effort: 'moderate',
     topics: ['meetings', 'study', 'screens', 'overload'],

@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const CREATIVITY_TASKS: LibraryTask[] = [
   {
     text: 'Doodle until a corner of a page is full',
+    pastTense: 'filled a corner with doodles',
     durationMinutes: 4,
     effort: 'minimal',
     topics: ['worry', 'distraction', 'meetings'],
@@ -15,6 +16,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Photograph one colour wherever you find it',
+    pastTense: 'photographed one colour',
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['boredom', 'distraction'],
@@ -27,6 +29,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Write one sentence about where you are',
+    pastTense: 'wrote a sentence about where you were',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['writing', 'sadness', 'procrastination'],
@@ -41,6 +44,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Hum or tap along to a song you know well',
+    pastTense: 'kept time with a song you know',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['music', 'tiredness', 'irritation'],
@@ -53,6 +57,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Save one picture or phrase that you like',
+    pastTense: 'saved a picture or phrase you liked',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['tiredness', 'screens', 'illness'],
@@ -65,6 +70,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: "Lay out what you'd need to make something",
+    pastTense: 'laid out the things to make something',
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['making', 'procrastination', 'overload'],
@@ -77,6 +83,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Draw your cup without looking at the page',
+    pastTense: 'drew your cup without looking',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['drawing', 'worry', 'sleep'],
@@ -91,6 +98,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give today a title, as if it were a chapter',
+    pastTense: 'gave the day a title',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['writing', 'overload', 'loneliness'],
@@ -103,6 +111,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Pick three songs that sound like today',
+    pastTense: 'picked three songs for the day',
     durationMinutes: 6,
     effort: 'minimal',
     topics: ['music', 'sadness', 'loneliness'],
@@ -115,6 +124,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Spend 15 minutes on something you left unfinished',
+    pastTense: 'went back to something unfinished',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['making', 'energy', 'drawing', 'music'],
@@ -126,6 +136,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Write for ten minutes without crossing out',
+    pastTense: 'wrote for ten minutes straight',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['writing', 'procrastination', 'irritation'],
@@ -137,6 +148,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'List ten ideas, bad ones included',
+    pastTense: 'listed ten ideas',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['decision', 'energy', 'hope'],
@@ -148,6 +160,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Sketch the view from a window',
+    pastTense: 'sketched the view',
     durationMinutes: 10,
     effort: 'moderate',
     needsDaylight: true,
@@ -160,6 +173,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Make one familiar dish a slightly new way',
+    pastTense: 'made a familiar dish a new way',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['food', 'boredom', 'freeTime'],
@@ -171,6 +185,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Show someone a thing you made, finished or not',
+    pastTense: 'showed someone a thing you made',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['making', 'friends', 'hope'],

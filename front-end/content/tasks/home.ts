@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const HOME_TASKS: LibraryTask[] = [
   {
     text: 'Put five things back where they live',
+    pastTense: 'put five things back',
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['clutter', 'distraction'],
@@ -15,6 +16,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Straighten the bed for tonight',
+    pastTense: 'straightened the bed',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['sleep', 'tiredness'],
@@ -27,6 +29,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Carry the stray cups and plates to the sink',
+    pastTense: 'rounded up the cups and plates',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['dishes', 'clutter'],
@@ -39,6 +42,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Let fresh air through one room',
+    pastTense: 'aired a room',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['illness', 'irritation', 'outdoors'],
@@ -51,6 +55,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Gather the laundry into one place',
+    pastTense: 'gathered the laundry',
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['laundry', 'clutter'],
@@ -63,6 +68,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Make one spot comfortable to sit in',
+    pastTense: 'made one spot comfortable',
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'loneliness', 'soreness'],
@@ -75,6 +81,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Wipe one surface you see all the time',
+    pastTense: 'wiped a surface you see all the time',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['worry', 'clutter', 'dishes'],
@@ -89,6 +96,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Put what you need for tomorrow by the door',
+    pastTense: "left the next day's things by the door",
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['overload', 'errands', 'meetings'],
@@ -101,6 +109,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: "Decide your next meal from what's already in",
+    pastTense: 'chose a meal from what was in',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['food', 'tiredness'],
@@ -115,6 +124,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Sort out one drawer or shelf',
+    pastTense: 'sorted out a drawer or shelf',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['clutter', 'energy', 'freeTime'],
@@ -126,6 +136,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Wash, fold or put away one load of clothes',
+    pastTense: 'dealt with a load of clothes',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['laundry', 'calm'],
@@ -137,6 +148,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give the kitchen ten minutes, then stop',
+    pastTense: 'gave the kitchen ten minutes',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['dishes', 'food', 'clutter'],
@@ -148,6 +160,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Fix, or book a fix for, one annoying thing',
+    pastTense: 'saw to one annoying thing',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['repairs', 'procrastination', 'irritation'],
@@ -159,6 +172,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: 'Check the cupboards and write a short list',
+    pastTense: 'wrote a short shopping list',
     durationMinutes: 8,
     effort: 'moderate',
     topics: ['errands', 'food'],
@@ -170,6 +184,7 @@ export const HOME_TASKS: LibraryTask[] = [
   },
   {
     text: "Move something you love to where you'll see it",
+    pastTense: 'moved something you love into view',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'boredom', 'calm'],

@@ -2,6 +2,8 @@ import type { Topic } from '@/content/topics';
 
 export interface LibraryTask {
   text: string;
+  /** Follows "you" in a recap: "went once round the block". */
+  pastTense: string;
   durationMinutes: number;
   /**
    * Mood 1, mood 2 and a safety flag exclude `moderate` tasks, so the others must be safe to show

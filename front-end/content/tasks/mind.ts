@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const MIND_TASKS: LibraryTask[] = [
   {
     text: "Write down what's circling, then put it aside",
+    pastTense: 'wrote down what was circling',
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['worry', 'sleep', 'decision'],
@@ -15,6 +16,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Breathe in for four and out for six, ten times',
+    pastTense: 'slowed your breathing for ten rounds',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['worry', 'irritation', 'meetings'],
@@ -27,6 +29,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Name five things you can see from where you are',
+    pastTense: 'named five things you could see',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['distraction', 'worry'],
@@ -39,6 +42,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: "Put today's feeling into three words",
+    pastTense: 'put the feeling into three words',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sadness', 'irritation', 'loneliness'],
@@ -53,6 +57,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Listen to one song and do nothing else',
+    pastTense: 'just listened to one song',
     durationMinutes: 4,
     effort: 'minimal',
     topics: ['distraction', 'tiredness', 'sadness'],
@@ -67,6 +72,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: "Tell yourself what you'd tell a friend today",
+    pastTense: 'spoke to yourself like a friend',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['sadness', 'loneliness', 'procrastination'],
@@ -79,6 +85,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Choose one thing not to think about until tomorrow',
+    pastTense: 'left one thought for the next day',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['overload', 'tiredness', 'bills'],
@@ -93,6 +100,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Count the sounds you can hear for one minute',
+    pastTense: 'counted the sounds around you',
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['distraction', 'calm', 'illness'],
@@ -107,6 +115,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Watch the sky for three minutes',
+    pastTense: 'watched the sky',
     durationMinutes: 3,
     effort: 'gentle',
     needsDaylight: true,
@@ -120,6 +129,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'List everything on your plate, then circle one',
+    pastTense: 'listed it all and circled one thing',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['overload', 'distraction', 'deadline', 'errands'],
@@ -131,6 +141,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Read five pages of anything you like',
+    pastTense: 'read five pages',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['boredom', 'screens', 'freeTime'],
@@ -142,6 +153,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Note three things that went right this week',
+    pastTense: 'noted three things that went right',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'calm'],
@@ -153,6 +165,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: "Look up one thing you've always wondered about",
+    pastTense: "looked up something you'd wondered about",
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['energy', 'boredom', 'study'],
@@ -164,6 +177,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give one open question ten minutes and a pen',
+    pastTense: 'took a pen to an open question',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['decision', 'procrastination', 'jobSearch'],
@@ -175,6 +189,7 @@ export const MIND_TASKS: LibraryTask[] = [
   },
   {
     text: 'Turn off alerts from one noisy app',
+    pastTense: 'silenced a noisy app',
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['screens', 'distraction', 'inbox'],

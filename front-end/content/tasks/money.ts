@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const MONEY_TASKS: LibraryTask[] = [
   {
     text: 'Write down one money question to answer later',
+    pastTense: 'wrote down a question for later',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['worry', 'money', 'decision'],
@@ -15,6 +16,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: "Unsubscribe from one shop's emails",
+    pastTense: "unsubscribed from a shop's emails",
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['spending', 'inbox', 'screens'],
@@ -27,6 +29,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Put bills and receipts in one place, unread',
+    pastTense: 'gathered the bills and receipts',
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['bills', 'clutter', 'paperwork'],
@@ -39,6 +42,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Set a reminder for the next payment due',
+    pastTense: 'set a reminder for a payment',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['bills', 'distraction', 'overload'],
@@ -51,6 +55,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: "Enjoy one thing you've already paid for",
+    pastTense: 'enjoyed something already paid for',
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['sadness', 'boredom', 'freeTime'],
@@ -63,6 +68,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Leave one thing in the basket until tomorrow',
+    pastTense: 'let a purchase wait a day',
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['spending', 'tiredness', 'irritation'],
@@ -75,6 +81,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Clear the old scraps out of your wallet or bag',
+    pastTense: 'cleared out your wallet or bag',
     durationMinutes: 4,
     effort: 'minimal',
     topics: ['clutter', 'tiredness'],
@@ -87,6 +94,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Note the last thing you bought, with no verdict',
+    pastTense: 'noted the last thing you bought',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['spending', 'money', 'sleep'],
@@ -99,6 +107,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Think of one free thing to do this week',
+    pastTense: 'thought of something free to do',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['loneliness', 'friends', 'money'],
@@ -111,6 +120,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Check your balance, then close the app',
+    pastTense: 'checked your balance',
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['money', 'procrastination', 'bills'],
@@ -122,6 +132,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Find one subscription you no longer use',
+    pastTense: "found a subscription you don't use",
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['spending', 'energy'],
@@ -133,6 +144,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Open one bill or form and note what it needs',
+    pastTense: 'opened a bill or form',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['bills', 'paperwork', 'procrastination'],
@@ -144,6 +156,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: 'Plan three meals around what you already have',
+    pastTense: 'planned three meals from the cupboard',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['food', 'errands', 'calm'],
@@ -155,6 +168,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: "Name one thing you'd like to save for",
+    pastTense: 'named something to save for',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['saving', 'hope'],
@@ -166,6 +180,7 @@ export const MONEY_TASKS: LibraryTask[] = [
   },
   {
     text: "Skim last week's spending for one surprise",
+    pastTense: 'skimmed a week of spending',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['money', 'spending', 'saving', 'calm'],

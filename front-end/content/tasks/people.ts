@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const PEOPLE_TASKS: LibraryTask[] = [
   {
     text: 'Send someone one line, no reply needed',
+    pastTense: 'sent someone a line',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['loneliness', 'family', 'friends'],
@@ -17,6 +18,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Tell someone you trust how today really is',
+    pastTense: 'told someone how things really were',
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'worry', 'conflict', 'loneliness'],
@@ -29,6 +31,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Reread a message that made you feel cared for',
+    pastTense: 'reread a kind message',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['loneliness', 'sadness', 'sleep'],
@@ -41,6 +44,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Send a photo of something ordinary to someone',
+    pastTense: 'sent someone an ordinary photo',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['friends', 'family', 'tiredness'],
@@ -55,6 +59,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Answer one message with “more soon”',
+    pastTense: 'answered a message in two words',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['inbox', 'overload', 'tiredness'],
@@ -67,6 +72,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Thank someone for one specific thing',
+    pastTense: 'thanked someone',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['calm', 'partner', 'meetings'],
@@ -81,6 +87,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Spend five minutes near other people, or a voice',
+    pastTense: 'spent five minutes in company',
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['loneliness', 'boredom'],
@@ -93,6 +100,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Ask someone for one small bit of help',
+    pastTense: 'asked for a bit of help',
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['overload', 'illness', 'deadline', 'children'],
@@ -105,6 +113,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Pass on a song or a link that someone would like',
+    pastTense: 'passed on a song or a link',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['friends', 'distraction', 'screens'],
@@ -117,6 +126,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Call someone whose voice you like',
+    pastTense: 'called someone whose voice you like',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['family', 'loneliness', 'friends'],
@@ -128,6 +138,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Suggest a day and a time to see someone',
+    pastTense: 'suggested a time to meet',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['friends', 'hope', 'freeTime', 'energy'],
@@ -139,6 +150,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give someone ten minutes with your phone away',
+    pastTense: 'gave someone ten phone-free minutes',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['children', 'partner', 'screens', 'distraction'],
@@ -150,6 +162,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: "Draft something you've been meaning to say",
+    pastTense: "drafted something you'd meant to say",
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['conflict', 'irritation', 'decision'],
@@ -161,6 +174,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: "Ask someone a question you've never asked them",
+    pastTense: 'asked someone a new question',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['family', 'partner', 'boredom', 'calm'],
@@ -172,6 +186,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
   },
   {
     text: "Get in touch with someone you've lost track of",
+    pastTense: 'got back in touch with someone',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['energy', 'hope', 'friends', 'jobSearch'],

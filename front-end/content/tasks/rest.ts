@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const REST_TASKS: LibraryTask[] = [
   {
     text: 'Lie down for ten minutes, no need to sleep',
+    pastTense: 'lay down for ten minutes',
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['tiredness', 'sleep', 'illness', 'soreness'],
@@ -15,6 +16,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Make a warm drink and stay with it to the end',
+    pastTense: 'stayed with a warm drink to the end',
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['overload', 'sadness', 'calm'],
@@ -27,6 +29,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Close your eyes for two minutes',
+    pastTense: 'closed your eyes for two minutes',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['screens', 'tiredness', 'meetings'],
@@ -41,6 +44,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Turn the lights low before bed tonight',
+    pastTense: 'turned the lights low before bed',
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sleep', 'worry'],
@@ -55,6 +59,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Wrap up in something soft for five minutes',
+    pastTense: 'wrapped up in something soft',
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'loneliness', 'illness'],
@@ -67,6 +72,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Turn your phone face down for a little while',
+    pastTense: 'turned your phone face down',
     durationMinutes: 15,
     effort: 'gentle',
     topics: ['screens', 'distraction', 'inbox'],
@@ -79,6 +85,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: "Put on something you've heard many times",
+    pastTense: 'put on an old favourite',
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['loneliness', 'worry', 'music'],
@@ -91,6 +98,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Run warm water over your hands for a minute',
+    pastTense: 'warmed your hands under the tap',
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['worry', 'irritation', 'soreness'],
@@ -103,6 +111,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Sit by a window and let your eyes wander',
+    pastTense: 'sat by a window',
     durationMinutes: 5,
     effort: 'gentle',
     needsDaylight: true,
@@ -116,6 +125,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Keep 15 minutes of today free, and guard them',
+    pastTense: 'kept 15 minutes free',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['overload', 'deadline', 'children'],
@@ -127,6 +137,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Choose a bedtime and set an alarm to wind down',
+    pastTense: 'chose a bedtime',
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['sleep', 'tiredness'],
@@ -138,6 +149,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Take a slow shower or wash, with nothing next',
+    pastTense: 'took a slow shower or wash',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['soreness', 'exercise', 'irritation'],
@@ -149,6 +161,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Find somewhere outside to sit and do nothing',
+    pastTense: 'sat outside and did nothing',
     durationMinutes: 10,
     effort: 'moderate',
     needsDaylight: true,
@@ -161,6 +174,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Play at something that has no point',
+    pastTense: 'played at something just for fun',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['boredom', 'energy', 'freeTime'],
@@ -172,6 +186,7 @@ export const REST_TASKS: LibraryTask[] = [
   },
   {
     text: 'Pick one evening this week to leave empty',
+    pastTense: 'set aside an empty evening',
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['hope', 'energy', 'overload'],

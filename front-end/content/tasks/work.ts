@@ -3,6 +3,7 @@ import type { LibraryTask } from './library-task';
 export const WORK_TASKS: LibraryTask[] = [
   {
     text: 'Write down the very next step, and only that',
+    pastTense: 'wrote down the very next step',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['procrastination', 'deadline', 'overload', 'jobSearch'],
@@ -15,6 +16,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: "Close every tab you won't need today",
+    pastTense: "closed the tabs you didn't need",
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['distraction', 'screens'],
@@ -29,6 +31,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: "Move one thing from today's list to another day",
+    pastTense: 'moved one job to another day',
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['overload', 'tiredness', 'illness'],
@@ -41,6 +44,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: "Answer the easiest message that's waiting",
+    pastTense: 'answered the easiest message',
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['inbox', 'tiredness'],
@@ -53,6 +57,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Open the thing you need to do and just read it',
+    pastTense: 'opened the job and just read it',
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['procrastination', 'study', 'worry', 'deadline'],
@@ -65,6 +70,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Choose a time to put work away today',
+    pastTense: 'chose a time to stop',
     durationMinutes: 1,
     effort: 'minimal',
     topics: ['tiredness', 'overload', 'sleep'],
@@ -77,6 +83,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Clear a space the size of a notebook to work in',
+    pastTense: 'cleared a small space',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['clutter', 'distraction'],
@@ -89,6 +96,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Write what “good enough” looks like for one job',
+    pastTense: 'decided what good enough looked like',
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['worry', 'deadline', 'study'],
@@ -101,6 +109,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Jot down the one point you want to get across',
+    pastTense: 'jotted down your one point',
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['meetings', 'jobSearch', 'irritation'],
@@ -113,6 +122,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Write three bullet points for your biggest job',
+    pastTense: 'wrote three bullet points for a big job',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['deadline', 'meetings', 'study'],
@@ -124,6 +134,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Give the hardest thing 15 minutes, alerts off',
+    pastTense: 'gave the hardest thing 15 minutes',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['energy', 'deadline', 'procrastination', 'study'],
@@ -135,6 +146,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: "Finish one thing that's nearly done",
+    pastTense: 'finished something that was nearly done',
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['calm', 'distraction', 'energy'],
@@ -146,6 +158,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Ask one question that would save you time',
+    pastTense: 'asked a question to save time',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['procrastination', 'decision', 'meetings'],
@@ -157,6 +170,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Clear ten old messages from your inbox',
+    pastTense: 'cleared ten old messages',
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['inbox', 'boredom'],
@@ -168,6 +182,7 @@ export const WORK_TASKS: LibraryTask[] = [
   },
   {
     text: 'Note one thing you did well and want more of',
+    pastTense: 'noted something you did well',
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'jobSearch', 'calm'],

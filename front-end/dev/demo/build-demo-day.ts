@@ -55,15 +55,15 @@ function buildTask(
   const doneRate = getDoneRate(mood, content.durationMinutes) * (isClosed ? 1 : 0.5);
   const undoneOutcome = isClosed ? 'not_happened' : 'open';
   return {
-    ...content,
     id: buildUuid(taskSeed),
+    ...content,
     slot,
     swappable,
     swapped,
     outcome: hashToFraction(`done ${taskSeed}`) < doneRate ? 'done' : undoneOutcome,
     swapOptions: alternates.map((alternate, index) => ({
-      ...alternate,
       id: buildUuid(`${taskSeed} option ${index}`),
+      ...alternate,
     })),
   };
 }
@@ -123,10 +123,10 @@ export function buildDemoDay(options: DemoDayOptions): StoredDay {
     areasToday: areas,
     safetyFlag: false,
   };
-  const plan = buildLibraryPlan({ ...morning, hour: CHECK_IN_HOUR, recentDays });
+  const plan = buildLibraryPlan({ hour: CHECK_IN_HOUR, recentDays, ...morning });
   const day: StoredDay = {
-    ...morning,
     id: buildUuid(seed),
+    ...morning,
     state: 'morning_done',
     dayLine: plan.dayLine,
     eveningHappened: '',

@@ -7,9 +7,9 @@ import {
   SINGLE_AREA_REFLECTIONS,
 } from '@/content/reflections';
 import { addDays } from '@/lib/day/dates';
-import { ANSWER_FIELDS, type Day } from '@/types/journal';
+import type { Day } from '@/types/journal';
 
-import { mentionsBereavement } from './find-mentions';
+import { isQuietDay } from './is-quiet-day';
 import { getMoodLevel } from './mood-level';
 import { fillTemplate, getMoodValues } from './template';
 import { getCyclicItem, pickUnusedText } from './variation';
@@ -38,8 +38,7 @@ function listReflections(day: Day, previousDay: Day | undefined): string[] {
 
 /** Returns one sentence that is true of `day`. `recentDays` are earlier days, newest first. */
 export function buildLibraryReflection(day: Day, recentDays: Day[]): string {
-  const isQuiet = day.safetyFlag || ANSWER_FIELDS.some((field) => mentionsBereavement(day[field]));
-  const reflections = isQuiet ? QUIET_REFLECTIONS : listReflections(day, recentDays[0]);
+  const reflections = isQuietDay(day) ? QUIET_REFLECTIONS : listReflections(day, recentDays[0]);
   const recentReflections = recentDays.map((recentDay) => recentDay.reflection);
   return pickUnusedText(reflections, recentReflections, day.date);
 }

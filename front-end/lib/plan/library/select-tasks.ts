@@ -54,20 +54,29 @@ function getEffortScore(task: LibraryTask, { mood, isQuiet }: SelectionContext):
   return getMoodLevel(mood) === 'high' && task.effort === 'moderate' ? HIGH_MOOD_EFFORT_BONUS : 0;
 }
 
+/** Maps the text of each recent task to the penalty for its latest use. */
+function getRecencyPenalties(recentDays: Day[]): Map<string, number> {
+  const penalties = new Map<string, number>();
+  recentDays.forEach(({ tasks }, index) => {
+    for (const { text } of tasks) {
+      if (!penalties.has(text)) penalties.set(text, RECENCY_PENALTIES[index] ?? 0);
+    }
+  });
+  return penalties;
+}
+
 function listCandidates(context: SelectionContext): Candidate[] {
   const { areas, recentDays, date } = context;
+  const recencyPenalties = getRecencyPenalties(recentDays);
   return areas.flatMap((area) => {
     const isRecentArea = recentDays[0]?.tasks.some((task) => task.area === area);
     return TASKS_BY_AREA[area]
       .filter((task) => isEligible(task, context))
       .map((task) => {
-        const lastUseIndex = recentDays.findIndex((day) =>
-          day.tasks.some(({ text }) => text === task.text),
-        );
         const baseScore =
           getEffortScore(task, context) +
           hashToFraction(date + task.text) * MAX_TIEBREAK_SCORE -
-          (RECENCY_PENALTIES[lastUseIndex] ?? 0) -
+          (recencyPenalties.get(task.text) ?? 0) -
           (isRecentArea ? RECENT_AREA_PENALTY : 0);
         return { task, area, baseScore };
       });
