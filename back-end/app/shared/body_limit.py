@@ -1,0 +1,34 @@
+from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+MAX_BODY_BYTES = 4 * 1024 * 1024
+
+
+def check_body_size(byte_count: int) -> None:
+    if byte_count > MAX_BODY_BYTES:
+        # FastAPI turns any other exception that is raised while it reads a body into a 400.
+        raise HTTPException(413, f"The request body must be at most {MAX_BODY_BYTES} bytes")
+
+
+class BodyLimitMiddleware:
+    """Rejects a body by its Content-Length before reading it, and a chunked one as it arrives.
+
+    Starlette's own middleware answers in plain text, without the API's error shape.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        received_byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_byte_count
+            check_body_size(int(Headers(scope=scope).get("content-length", 0)))
+            message = await receive()
+            received_byte_count += len(message.get("body", b""))
+            check_body_size(received_byte_count)
+            return message
+
+        await self.app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
