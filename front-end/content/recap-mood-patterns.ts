@@ -42,7 +42,7 @@ export const MOOD_PATTERN_TEXTS = {
       'After {aMood} start on {day}, you felt {nextMood} just a day later.',
     ],
     suggestions: [
-      'When a morning is hard, reread {day} and the day after it. Things moved that time.',
+      'When a morning is hard, reread {day} and the day after it. It lifted that time.',
       'Write down anything you remember about the evening of {day}. It may be useful on another hard day.',
     ],
   },
@@ -62,7 +62,7 @@ export const MOOD_PATTERN_TEXTS = {
       'Your best morning was {day}, which you marked {mood}.',
     ],
     suggestions: [
-      'Look back at the day before {day}, your best morning, and see if there is anything to repeat.',
+      'Reread {day} and the evening before it, and see if there is anything you would like to repeat.',
     ],
   },
   constant: {

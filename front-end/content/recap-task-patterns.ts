@@ -28,7 +28,7 @@ export const TASK_PATTERN_TEXTS = {
       '{day} began {mood}, yet {area} got a moment when you {action}.',
     ],
     suggestions: [
-      'Next time a day starts hard, try {task} again. You know it fits into one.',
+      'Next time a day starts hard, try {task} again. You have done it on such a day before.',
       'If a day begins {mood} again, choose the smallest of the three and let that be the plan.',
     ],
   },

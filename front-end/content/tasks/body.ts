@@ -8,7 +8,7 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'minimal',
     topics: ['tiredness', 'illness', 'sleep'],
     shortReason: 'Water is an easy gift to your body on {aMood} day.',
-    reasons: ["Feeling {mood} or not, a body runs better on water, and it's easy to forget."],
+    reasons: ['Water is easy to forget when you feel {mood}, and your body will notice the glass.'],
     lowMoodReasons: [
       'When you feel {mood}, start with what your body needs most. This takes almost nothing.',
       'Your body has been carrying {aMood} mood around. A glass of water is a small thanks.',
@@ -59,7 +59,7 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['worry', 'distraction', 'sleep'],
-    shortReason: 'New air slows the body down, and suits {aMood} mood.',
+    shortReason: 'Fresh air gives your body a pause in {aMood} day.',
     reasons: ['Five breaths let your body catch up with {aMood} day before it runs on.'],
     lowMoodReasons: [
       'You feel {mood}, so let the outside come to you. Your body will do the breathing.',
@@ -86,7 +86,7 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'minimal',
     topics: ['sadness', 'illness'],
     shortReason: 'Comfort for your body is a fair aim for {aMood} day.',
-    reasons: ['Your body is in those clothes all day. Pick some that go with feeling {mood}.'],
+    reasons: ['Your body has to wear them through {aMood} day, so let it have a say.'],
     lowMoodReasons: [
       'When things feel {mood}, something soft is a kindness your body understands.',
       'You feel {mood}, and fresh clothes are a way to look after your body without trying.',
@@ -112,7 +112,7 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'gentle',
     needsDaylight: true,
     topics: ['sleep', 'outdoors', 'tiredness', 'sadness'],
-    shortReason: "Daylight sets your body's clock for {aMood} day.",
+    shortReason: 'Daylight helps your body wake up to {aMood} day.',
     reasons: ['Your body takes its cue from the light, so give {aMood} start some sky.'],
     lowMoodReasons: [
       'You feel {mood}, so the doorstep is far enough. Your body only needs the light.',
@@ -164,7 +164,7 @@ export const BODY_TASKS: LibraryTask[] = [
     topics: ['food', 'calm'],
     shortReason: "It's an easy extra for your body while you feel {mood}.",
     reasons: [
-      "Nothing to give up on {aMood} day, only something to add. Your body won't mind frozen.",
+      'Adding is easier than giving up, and {aMood} day can give your body one more.',
       '{aMood} mood is a fine time to feed your body something with colour in it.',
     ],
   },
@@ -190,7 +190,7 @@ export const BODY_TASKS: LibraryTask[] = [
     shortReason: 'Your body needs the gaps, even when you feel {mood}.',
     reasons: [
       '{aMood} day can pass in one position. This reminds your body that there are others.',
-      'Two minutes for your body helps {aMood} start last into the next thing.',
+      'Give your body two minutes, and {aMood} start carries into the next job.',
     ],
   },
 ];

@@ -61,7 +61,7 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['tiredness', 'screens', 'illness'],
-    shortReason: 'Collecting feeds creativity, and suits {aMood} mood.',
+    shortReason: 'Collecting is an easy kind of creativity for {aMood} day.',
     reasons: ['See what catches your eye when you feel {mood}. Creativity will find a use for it.'],
     lowMoodReasons: [
       "You needn't make anything on {aMood} day. Creativity can just take something in.",

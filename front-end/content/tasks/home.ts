@@ -11,7 +11,7 @@ export const HOME_TASKS: LibraryTask[] = [
     reasons: ['You feel {mood}, and home only needs a nudge. You can stop at five.'],
     lowMoodReasons: [
       "Home needn't be tidy on {aMood} day. Five things is small enough to finish.",
-      'When you feel {mood}, a small change you can see helps. Home has five of those.',
+      'When you feel {mood}, a small change you can see helps. Five things at home will do it.',
     ],
   },
   {
@@ -24,7 +24,7 @@ export const HOME_TASKS: LibraryTask[] = [
     reasons: ['A tug at the covers while you feel {mood}, and home is ready for you tonight.'],
     lowMoodReasons: [
       "You feel {mood}, so it needn't be neat. It's just one soft place at home for later.",
-      'Leave one kind thing waiting at home for the evening of {aMood} day.',
+      'After {aMood} day, it helps to find one kind thing waiting at home.',
     ],
   },
   {
@@ -33,7 +33,7 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['dishes', 'clutter'],
-    shortReason: 'One trip makes home calmer, and suits {aMood} mood.',
+    shortReason: 'One trip is enough to make home calmer on {aMood} day.',
     reasons: ['They gather quietly all over a home. One round gives {aMood} day a clearer view.'],
     lowMoodReasons: [
       'Washing them can wait while you feel {mood}. Home looks better for the trip alone.',
@@ -100,7 +100,7 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['overload', 'errands', 'meetings'],
-    shortReason: 'It makes leaving home easy after {aMood} day.',
+    shortReason: "It's a quick job at home that outlasts {aMood} day.",
     reasons: ['Do it while you feel {mood}, and tomorrow starts with no hunt around your home.'],
     lowMoodReasons: [
       'Remembering is harder when you feel {mood}. Let a spot at home do it for you.',

@@ -34,7 +34,7 @@ export const MONEY_TASKS: LibraryTask[] = [
     effort: 'gentle',
     topics: ['bills', 'clutter', 'paperwork'],
     shortReason: 'Gathering is enough for money on {aMood} day.',
-    reasons: ['Money papers seem fewer in one pile, and {aMood} mood stays as it is.'],
+    reasons: ["Money papers seem fewer in one pile, and it won't take much out of {aMood} day."],
     lowMoodReasons: [
       "There's no need to read about money while you feel {mood}. They'll keep in a pile.",
       'You feel {mood}, so nothing needs opening. Money papers just get a place to wait.',
@@ -112,7 +112,7 @@ export const MONEY_TASKS: LibraryTask[] = [
     effort: 'gentle',
     topics: ['loneliness', 'friends', 'money'],
     shortReason: 'Give {aMood} mood something ahead that takes no money.',
-    reasons: ['Some of the best plans need no money. Find one that goes with feeling {mood}.'],
+    reasons: ['Some of the best plans need no money, and {aMood} day is the time to spot one.'],
     lowMoodReasons: [
       "Something to look forward to helps when you feel {mood}, and money needn't come into it.",
       "On {aMood} day it helps to have something ahead, and it needn't take any money.",
@@ -174,7 +174,7 @@ export const MONEY_TASKS: LibraryTask[] = [
     topics: ['saving', 'hope'],
     shortReason: '{aMood} day is a fine time to give money a purpose.',
     reasons: [
-      'Money is easier to keep when it has a name. You feel {mood}, so pick one you like.',
+      "Money is easier to keep when it's for something. Dream a bit while you feel {mood}.",
       'No amount needed yet. Just let {aMood} mood say what the money would be for.',
     ],
   },

@@ -36,7 +36,9 @@ export const PEOPLE_TASKS: LibraryTask[] = [
     effort: 'minimal',
     topics: ['loneliness', 'sadness', 'sleep'],
     shortReason: 'People meant what they wrote. It holds on {aMood} day.',
-    reasons: ['Kind words from people get read once and buried. Add some back to {aMood} mood.'],
+    reasons: [
+      "Kind words from people get read only once. They're worth another look on {aMood} day.",
+    ],
     lowMoodReasons: [
       'Feeling {mood} can hide the people who care. Their words are still there.',
       'When you feel {mood}, borrow the view that other people have of you.',
@@ -104,7 +106,7 @@ export const PEOPLE_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['overload', 'illness', 'deadline', 'children'],
-    shortReason: 'People like to help, whether or not you feel {mood}.',
+    shortReason: 'People like to help, and {aMood} day is fine for asking.',
     reasons: ["Feeling {mood} doesn't mean doing it all. Asking brings people closer."],
     lowMoodReasons: [
       'Other people are there for {aMood} day. It can be a very small thing.',

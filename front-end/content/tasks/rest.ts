@@ -8,7 +8,7 @@ export const REST_TASKS: LibraryTask[] = [
     effort: 'minimal',
     topics: ['tiredness', 'sleep', 'illness', 'soreness'],
     shortReason: 'Being still is rest enough on {aMood} day.',
-    reasons: ['You can rest before you need to. It helps {aMood} start go the distance.'],
+    reasons: ['You can rest before you need to. It helps {aMood} mood last the day.'],
     lowMoodReasons: [
       'Feeling {mood} is tiring in itself. This is rest with nothing to get right.',
       "You don't have to earn rest, least of all on {aMood} day.",
@@ -89,7 +89,7 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['loneliness', 'worry', 'music'],
-    shortReason: 'Familiar things are a rest, and suit {aMood} mood.',
+    shortReason: 'On {aMood} day, something familiar is a rest in itself.',
     reasons: ['Knowing how it goes is what makes it rest. Let it play under {aMood} day.'],
     lowMoodReasons: [
       'You feel {mood}, so nothing new. An old favourite lets you rest in company.',

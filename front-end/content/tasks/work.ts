@@ -20,7 +20,7 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['distraction', 'screens'],
-    shortReason: 'Less work in view leaves more of {aMood} day.',
+    shortReason: 'Work looks smaller with less in view on {aMood} day.',
     reasons: [
       'Each open tab is a bit of work asking for you. Keep {aMood} start for a few of them.',
     ],

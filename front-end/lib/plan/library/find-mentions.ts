@@ -8,6 +8,9 @@ export interface Mention {
   label: string;
 }
 
+/** Phrases that start with a feeling and do not describe one. */
+const FEELING_IDIOMS = 'tired of|happy to|happy birthday|calm down|settled (?:in|on)|wired up';
+
 function compileWholeWords(source: string): RegExp {
   return new RegExp(`\\b(?:${source})\\b`);
 }
@@ -17,8 +20,7 @@ function compileMatchers(topic: Topic): { mention: Mention; pattern: RegExp }[] 
   return [
     ...feelings.map((label) => ({
       mention: { topic, kind: 'feeling' as const, label },
-      // "Tired of" and "happy to" do not describe a state.
-      pattern: compileWholeWords(`${label}(?! of\\b| to\\b| down\\b| birthday\\b)`),
+      pattern: compileWholeWords(`(?!${FEELING_IDIOMS})${label}`),
     })),
     ...Object.entries(subjects).map(([label, source]) => ({
       mention: { topic, kind: 'subject' as const, label },
@@ -37,9 +39,9 @@ const NEGATOR =
   '(?:no|not|never|nor|without|zero|less|hardly|barely|(?:do|does|did|is|was|are|have|has|ca|wo|ai)nt)';
 // The window is short because "haven't paid the rent" still mentions the rent.
 const NEGATED_SUBJECT_PREFIX = new RegExp(`\\b${NEGATOR} (?:(?:more|any|big|really|have any) )?$`);
-const NEGATED_FEELING_PREFIX = new RegExp(`\\b${NEGATOR} (?:\\w+ ){0,3}$`);
+const NEGATED_FEELING_PREFIX = new RegExp(`\\b${NEGATOR} (?:(?!and )\\w+ ){0,3}$`);
 const DESIRED_OR_PAST_PREFIX =
-  /\b(?:wish|want|wanna|like to|hope to|hoping to|try|trying|need to|to (?:be|feel|stay|get|keep)|stay|keep|if|was|were|felt|used to|will be|ill be)\b/;
+  /\b(?:wish|want|wanna|like to|hope to|hoping to|try|trying|need to|to (?:be|feel|stay|get|keep)|stay|if|was|were|felt|used to|will be|ill be)\b/;
 const THIRD_PERSON_PREFIX =
   /\b(?:hes?|shes?|they|theyre|everyones?|(?<!today |day |week |morning )(?:is|are|seems?|looks?|has been))\b/;
 const PAST_TIME = /\b(?:yesterday|last (?:night|week|month|year))\b/;

@@ -119,6 +119,7 @@ function findManyAreas({ doneTasks, kind }: Period): TaskPattern | null {
 const PATTERN_FINDERS: PatternFinder[] = [
   findLeadingArea,
   findLowMoodTasks,
+  findManyAreas,
   findDurationPattern,
   findDailyTasks,
   findCompleteArea,
@@ -126,7 +127,6 @@ const PATTERN_FINDERS: PatternFinder[] = [
   findRepeatedTask,
   findFullDays,
   findFirstTasks,
-  findManyAreas,
 ];
 
 // Coprime with the number of finders, so that each one comes first in turn.
