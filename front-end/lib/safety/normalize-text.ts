@@ -1,25 +1,32 @@
-import { DOUBLE_LETTER_WORDS, SPELLING_VARIANTS } from './spelling-variants';
+import {
+  DOUBLE_LETTER_WORDS,
+  DROPPED_G_WORDS,
+  FILLER_WORDS,
+  PATTERN_VARIANTS,
+  WORD_VARIANTS,
+} from './spelling-variants';
 
 const LETTER_BY_SYMBOL: Record<string, string> = {
-  '0': 'o',
-  '1': 'i',
-  '3': 'e',
-  '4': 'a',
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  4: 'a',
   '@': 'a',
   $: 's',
+  '!': 'i',
 };
 
-/** Adverbs that can stand between any two words of a phrase without changing its meaning. */
-const FILLER_WORDS = new RegExp(
-  ' (?:really|just|honestly|actually|literally|seriously|genuinely|truly|simply|finally|even|' +
-    'already|kinda|sorta|lowkey|highkey|deadass|probably|definitely|totally|absolutely|' +
-    'desperately|secretly|quietly|fucking|fuckin|fking|fkn|freaking|effing|damn|goddamn)\\b',
-  'g',
-);
+const SPELLING_BY_VARIANT = new Map([
+  ...Object.entries(WORD_VARIANTS).flatMap(([spelling, variants]) =>
+    variants.split(' ').map((variant) => [variant, spelling] as const),
+  ),
+  ...DROPPED_G_WORDS.map((word) => [word.slice(0, -1), word] as const),
+  ...FILLER_WORDS.map((word) => [word, ''] as const),
+]);
 
-const CANONICAL_SPELLINGS = Object.entries(SPELLING_VARIANTS).map(([spelling, variants]) => ({
+const SPELLING_PATTERNS = Object.entries(PATTERN_VARIANTS).map(([spelling, variants]) => ({
   spelling,
-  variants: new RegExp(` (?:${variants})\\b`, 'g'),
+  pattern: new RegExp(` (?:${variants})\\b`, 'g'),
 }));
 
 function collapseRepeatedLetters(word: string): string {
@@ -32,46 +39,56 @@ const WORD_BY_COLLAPSED_FORM = new Map(
 
 /** "killlll" becomes "kill" and "dieeee" becomes "die". */
 function restoreStretchedWord(word: string): string {
-  if (!/([a-z])\1\1/.test(word)) return word;
   const collapsedWord = collapseRepeatedLetters(word);
   return WORD_BY_COLLAPSED_FORM.get(collapsedWord) ?? collapsedWord;
 }
 
-/** "su1c1de" and "su!cide" become "suicide", and "k.m.s" becomes "kms". */
+/** "su1c1de" becomes "suicide", "k!ll" becomes "kill" and "k.m.s" becomes "kms". */
 function decodeObfuscation(text: string): string {
   return text
-    .replace(/\b(s[u*]|k|d|su!c|suic)!(?=c|ll|e\b|d)/g, '$1i')
-    .replace(/su!c!d|suic!d/g, 'suicid')
     .replace(
-      /(?<=[a-z])[0134@$]|[03@$](?=[a-z]{2})/g,
+      /[0134@$](?<=[a-z].)|[0@$](?<!\d.)(?=[a-z]{2})|!(?<=\b(?:k|d|su|su.c)!)(?=[a-z])/g,
       (symbol) => LETTER_BY_SYMBOL[symbol] ?? symbol,
     )
-    .replace(/\b[a-z]([./* -])[a-z](?:\1[a-z])+\b/g, (letters) => letters.replace(/\W/g, ''))
-    .replace(/\bs\/h\b/g, 'sh')
-    .replace(/\*/g, '');
+    .replace(/ [a-z]([./ -])[a-z](?:\1[a-z])+\b/g, (letters) => ` ${letters.replace(/\W/g, '')}`)
+    .replace(/ s\/h\b/g, ' sh');
 }
 
 /** Sentence punctuation becomes ".", and any other pause (line break, ellipsis, emoji) becomes ",". */
 function normalizeSeparator(separator: string): string {
-  if (/^[ \t\-_/"“”]+$/.test(separator) && !separator.includes(' - ')) return ' ';
+  if (/^(?:[ \t"“”]+|[-_/])$/.test(separator)) return ' ';
   return /[.!?;]/.test(separator) && !separator.includes('..') ? '. ' : ', ';
+}
+
+function respellWords(text: string): string {
+  return text
+    .split(' ')
+    .map((token) => {
+      const punctuation = token.endsWith('.') || token.endsWith(',') ? token.slice(-1) : '';
+      const word = punctuation ? token.slice(0, -1) : token;
+      const spelling = SPELLING_BY_VARIANT.get(word) ?? word;
+      return spelling ? ` ${spelling}${punctuation}` : punctuation;
+    })
+    .join('');
 }
 
 /**
  * Returns lowercase ASCII words in canonical spelling, without apostrophes or filler words. Each
- * word has one leading space, and the only punctuation is "," or "." directly after a word.
+ * word has one leading space and may be followed by "," or ".". The result ends with ".".
  */
 export function normalizeText(text: string): string {
   const foldedText = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f\u00ad\u200b-\u200d'‘’‛ʼ`′]/g, '')
-    .replace(/&/g, ' and ');
-  const words = ` ${decodeObfuscation(foldedText)}.`
-    .replace(/[^a-z0-9]+/g, normalizeSeparator)
-    .replace(/[a-z]+/g, restoreStretchedWord);
-  return CANONICAL_SPELLINGS.reduce(
-    (result, { spelling, variants }) => result.replace(variants, ` ${spelling}`),
-    words.replace(FILLER_WORDS, ''),
+    .replace(/[\u0300-\u036f]|[\u00ad\u200b-\u200d'‘’‛ʼ`′*]/g, '')
+    .replace(/&/g, ' and ')
+    .replace(/\n/g, '\n ');
+  const separatedText = decodeObfuscation(` ${foldedText}`)
+    .replace(/[^a-z0-9]{2,}|[^a-z0-9 ]/g, normalizeSeparator)
+    .replace(/ ([a-z]*?([a-z])\2\2[a-z]*)/g, (_, word: string) => ` ${restoreStretchedWord(word)}`);
+  const respelledText = SPELLING_PATTERNS.reduce(
+    (result, { spelling, pattern }) => result.replace(pattern, ` ${spelling}`),
+    `${respellWords(separatedText)}.`,
   );
+  return respelledText.replace(/[.,]{2,}/g, '.');
 }

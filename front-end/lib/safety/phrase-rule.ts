@@ -14,19 +14,22 @@ export interface PhraseRule {
 /** Rules keyed by the kind of wording that they cover. */
 export type RuleGroups = Record<string, PhraseRule[]>;
 
-/** Characters read on each side of an occurrence. The bound keeps matching linear in text length. */
-const CONTEXT_LENGTH = 100;
-
 export function anyOf(...alternatives: string[]): string {
   return `(${alternatives.join('|')})`;
 }
 
-/** Matches 0 to `maxWordCount` words of one sentence, each with its leading space. */
+/** Matches 0 to `maxWordCount` words, each with its leading space. The bound keeps matching linear. */
 export function skipWords(maxWordCount: number): string {
   return `( \\w+){0,${maxWordCount}}`;
 }
 
-function createRegExp(source: string, flags?: string): RegExp {
+/** Matches `source` after 0 to `maxWordCount` other words of the same sentence. */
+export function withinWords(maxWordCount: number, source: string): string {
+  return `(\\w+ ){0,${maxWordCount}}(${source})`;
+}
+
+/** Rules never read a capture, so every group is compiled as a faster non-capturing group. */
+function createRegExp(source: string, flags: string): RegExp {
   return new RegExp(source.replace(/\((?!\?)/g, '(?:'), flags);
 }
 
@@ -35,22 +38,34 @@ function allowCommas(source: string): string {
   return source.replace(/ /g, ',? ');
 }
 
+function testAtIndex(stickyPattern: RegExp, text: string, index: number): boolean {
+  stickyPattern.lastIndex = index;
+  return stickyPattern.test(text);
+}
+
 /** Returns a predicate that is true if any occurrence of `rule.phrase` satisfies its context. */
 export function compileRule(rule: PhraseRule): (normalizedText: string) => boolean {
-  const phrase = createRegExp(`\\b(${allowCommas(rule.phrase)})\\b`, 'g');
-  const requiredPrefix = rule.precededBy && createRegExp(allowCommas(`\\b(${rule.precededBy}) $`));
-  const requiredSuffix = rule.followedBy && createRegExp(allowCommas(`^ (${rule.followedBy})\\b`));
-  const excludedPrefix = rule.notPrecededBy && createRegExp(`\\b(${rule.notPrecededBy}) $`);
-  const excludedSuffix = rule.notFollowedBy && createRegExp(`^ (${rule.notFollowedBy})\\b`);
+  const { precededBy, notPrecededBy, followedBy, notFollowedBy } = rule;
+  const phrase = createRegExp(` (${allowCommas(rule.phrase)})\\b`, 'g');
+  const prefixAssertions = [
+    precededBy && `(?<= (${allowCommas(precededBy)}),?)`,
+    notPrecededBy && `(?<! (${notPrecededBy}))`,
+  ];
+  const suffixAssertions = [
+    followedBy && `(?=,? (${allowCommas(followedBy)})\\b)`,
+    notFollowedBy && `(?! (${notFollowedBy})\\b)`,
+  ];
+  const prefix = createRegExp(prefixAssertions.join(''), 'y');
+  const suffix = createRegExp(suffixAssertions.join(''), 'y');
 
-  return (normalizedText) =>
-    Array.from(normalizedText.matchAll(phrase)).some((match) => {
-      const endIndex = match.index + match[0].length;
-      const prefix = normalizedText.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
-      const suffix = normalizedText.slice(endIndex, endIndex + CONTEXT_LENGTH);
-      if (requiredPrefix && !requiredPrefix.test(prefix)) return false;
-      if (requiredSuffix && !requiredSuffix.test(suffix)) return false;
-      if (excludedPrefix && excludedPrefix.test(prefix)) return false;
-      return !(excludedSuffix && excludedSuffix.test(suffix));
-    });
+  // `matchAll` would copy the pattern on every call, which Hermes does slowly.
+  return (text) => {
+    phrase.lastIndex = 0;
+    for (let match = phrase.exec(text); match; match = phrase.exec(text)) {
+      const endIndex = phrase.lastIndex;
+      if (testAtIndex(prefix, text, match.index) && testAtIndex(suffix, text, endIndex))
+        return true;
+    }
+    return false;
+  };
 }

@@ -1,68 +1,111 @@
-/** Maps the spelling that rules use to a regular expression of its variants. Applied in order. */
-export const SPELLING_VARIANTS: Record<string, string> = {
+/** Maps the spelling that rules use to its single-word variants, separated by spaces. */
+export const WORD_VARIANTS: Record<string, string> = {
   // Contractions, after apostrophe removal.
-  'i am': 'im|iam',
-  'i have': 'ive|iv',
+  'i am': 'im iam',
+  'i have': 'ive iv',
   'i would': 'id',
-  'i will': 'ill(?= (?!and|with|so|but|i\\b))',
   'it is': 'its',
+  'it will': 'itll',
+  'it would': 'itd',
   'there is': 'theres',
-  'what is': 'whats|wats',
+  'what is': 'whats wats',
+  'they will': 'theyll',
   'they would': 'theyd',
-  'everyone would': 'everyoned',
-  'would have': 'wouldve|woulda|would of',
-  'should have': 'shouldve|shoulda|should of',
-  'do not': 'dont|dnt|dun|dinnae|doesnt|does not',
-  'did not': 'didnt|didnae',
-  'can not': 'cant|cannot|cnt|cannae|canny',
+  'you will': 'youll',
+  'you would': 'youd',
+  'everyone would': 'everyoned everybodyd',
+  'would have': 'wouldve woulda',
+  'should have': 'shouldve shoulda',
+  'do not': 'dont dnt dun dinnae doesnt',
+  'did not': 'didnt didnae',
+  'can not': 'cant cannot cnt cannae',
   'could not': 'couldnt',
-  'will not': 'wont|willnae',
+  'will not': 'wont willnae',
   'would not': 'wouldnt',
   'should not': 'shouldnt',
-  'was not': 'wasnt|werent|were not',
-  'is not': 'isnt|aint|arent',
-  'have not': 'havent|hasnt',
+  'was not': 'wasnt werent wasnae',
+  'is not': 'isnt aint arent',
+  'have not': 'havent hasnt',
   'had not': 'hadnt',
 
   // Informal and dialect forms.
-  to: 'tae|2(?= (?:die|kill|end|be|live|cut|hurt))',
-  'want to': 'wan+a+|wnna|wana|want too|wan to|wanto|wantto|wnt to',
-  'going to': 'gon+a+|finna|gunna|fixing? to|gon|imma|ima',
-  'trying to': 'tryna|tryin to',
-  'about to': 'bouta|boutta|bout to',
-  about: 'abt|bout|aboot',
-  thinking: 'thinkin|thinkng',
-  thoughts: 'thots|thougts|thoughs|thoghts|thouts',
-  without: 'w o|with out|withot|witout',
-  anymore: 'any more|anymor|any longer|nomore',
-  everyone: 'everybody|every one|every body|evryone|everyones',
-  nobody: 'no one|noone|no body|noi',
-  myself: 'my self|my ?sel+f+|mysef|myslef|mysel|mself|meself|masel|maself|myselfe|mahself|mysle',
+  'want to': 'wanna wana wnna wna wanne wanto wantto',
+  'going to': 'gonna gona gunna gna finna gon imma ima',
+  'trying to': 'tryna',
+  'about to': 'bouta boutta',
+  about: 'abt bout aboot',
+  anymore: 'anymor nomore',
+  because: 'cos coz cuz bc bcos becuase',
+  everyone: 'everybody evryone everyones everybodys',
+  have: 'hav',
+  myself: 'myselff mysef myslef mysel mself meself masel maself myselfe mahself',
+  nobody: 'noone',
+  nothing: 'nothin nuffin nowt nuthin',
+  people: 'ppl',
+  should: 'shud shld',
+  think: 'fink thnk',
+  to: 'tae',
+  tonight: 'tonite 2nite 2night',
+  with: 'w wiv wit',
+  without: 'withot witout',
+  would: 'wud wld',
 
-  // Misspellings, censored forms and algospeak.
-  suicide:
-    's[uo]{0,2}i?[cs]+i?de|su[ie]?[cs]+[aeiy]*de?|sucicide|siucide|sewer ?s?l?ide|sewer cide|sui(?! generis)',
-  suicidal: 'su[ie]?[cs]+[aeiy]*d(?:al|el|le|ial)+|scidal|siucidal|sewer ?s?l?idal|suicdial',
-  kill: 'kil|kll|kiil|kiill|kii',
-  killing: 'kil+in|kiling|klling',
-  die: 'diee|dye(?=[,.])|dje',
-  dead: 'ded|deid',
-  dying: 'dieing|dyin',
-  unalive: 'un alive|unalife',
-  unaliving: 'un aliving|unaliveing',
-  cutting: 'cuting|cuttin|ctting',
-  hurting: 'hurtin',
-  'self harm': 'self ?harm(?:ed|ing|in|s)?|s[el]{1,2}f ?h[ar]{1,2}m(?:ed|ing)?',
-  overdose: 'over dose|overdoes|ovedose|overdoze',
-  disappear: 'dis+ap+ear|dis+ap+e+r',
-  exist: 'exsist|exsit|excist',
-  burden: 'burdon|berden|burdan',
-  goodbye: 'good bye',
-  living: 'livin|liveing',
+  // Misspellings and censored forms.
+  burden: 'burdon berden burdan',
+  cutting: 'cuting ctting',
+  dead: 'ded deid',
+  die: 'diee',
+  disappear: 'dissapear disapear dissappear dissapeer',
+  dying: 'dieing',
+  exist: 'exsist exsit excist',
+  goodbye: 'goodby',
+  kill: 'kil kll kiil kiill',
+  killing: 'kiling klling',
+  life: 'lyf lyfe lief',
+  living: 'liveing',
+  overdose: 'overdoes ovedose overdoze',
+  thoughts: 'thots thougts thoughs thoghts',
+  unalive: 'unalife',
+  wish: 'whish wsh',
 };
+
+/** Maps a spelling to a regular expression, for variants that span words or depend on context. */
+export const PATTERN_VARIANTS: Record<string, string> = {
+  'i am': 'i m',
+  'i will': 'ill(?= (?:be|do|end|kill|go|take|never|not|have|die|make|jump|cut|hurt|write|see)\\b)',
+  'do not': 'does not|don t',
+  'can not': 'can t',
+  'was not': 'were not',
+  'want to': 'want too|want 2|wan to|wnt to',
+  'going to': 'fixing to',
+  anymore: 'any more|any longer',
+  myself: 'm[yae]h? self(?! (?:harm|injur))',
+  nobody: 'no one|no body',
+  without: 'with out|with o',
+  why: 'why the (?:fuck|hell)',
+  die: 'dye(?=[,.])',
+  goodbye: 'good bye',
+  unalive: 'un alive',
+  'self harm': 's[el]{1,2}f ?h[ar]{1,2}m(?:ed|ing|in|s)?',
+  suicide: 'su[ie]{0,2}[cs]+[aiy]*de?|s[oi]{0,2}cide|sucicide|siucide|sewer ?[sc]?l?ide',
+  suicidal: 'su[ie]{0,2}[cs]+[aeiy]*d(?:al+|el|le|ial)|siucidal|sewer ?[sc]?l?idal',
+};
+
+/** Rule words that are often typed without the final "g". */
+export const DROPPED_G_WORDS = (
+  'being cutting dying ending feeling fixing going hanging hurting jumping killing living ' +
+  'taking thinking topping trying wanting wishing'
+).split(' ');
 
 /** Rule words whose double letters must be restored after a stretched word is collapsed. */
 export const DOUBLE_LETTER_WORDS = (
   'all off kill killing cutting sleep asleep pills better really wanna gonna disappear noose ' +
   'shoot goodbye need will feel keep bleed'
+).split(' ');
+
+/** Adverbs and expletives that can stand inside any phrase without changing its meaning. */
+export const FILLER_WORDS = (
+  'really rly just jus honestly actually literally seriously genuinely truly simply finally even ' +
+  'already kinda sorta lowkey highkey deadass legit probably definitely totally absolutely also ' +
+  'often constantly desperately secretly quietly fucking fuckin fking fkn freaking effing damn'
 ).split(' ');

@@ -1,71 +1,79 @@
 import { anyOf, skipWords } from './phrase-rule';
 
-/** Introduces a wish or an intention: "want to", "urge to". */
+/** Introduces a wish: "want to", "urge to". */
 export const DESIRE = anyOf(
-  '(want|wants|wanted|wanting|wish|wished|wishing|need|long|longing|hope|hoping|pray|praying)( so \\w+| badly)? to',
-  '(urges?|desire|impulse|temptation|tempted|ready|prefer|deserve|would like|would love|begging) to',
-  'would (much )?(rather|sooner)|i rather',
+  '(want|wants|wanted|wanting|wish|wished|wishing|need|needed|longing|hope|hoping)( so \\w+)? to',
+  '(urges?|desire|impulse|temptation|tempted|ready|prefer|deserve|long|pray|praying|itching) to',
+  'would (like|love) to|would (much )?(rather|sooner)|i rather|(want|wanted) (to do )?(is|was)( to)?',
+  'want nothing more than to|(tell|tells|telling|urging) me to|(tell|telling) myself to',
 );
 
 /** Introduces a decision or an attempt: "decided to", "tried to". */
 export const INTENT = anyOf(
   '(going|about|plan|plans|planned|planning|decided|decision|intend|intending|meant|time) to',
-  '(try|tried|trying|attempted|attempting|courage|guts|nerve|how|ways?|easier|easy|better|best) to',
-  '(will|should|might|may|could|gotta)( as well| have)?',
+  '(try|tried|trying|attempted|attempting|courage|guts|nerve|enough|how|ways?|myself|thought) to',
+  '(easier|easy|better|best)( it would be)? to|why not|should i( not)?',
+  '(will|should|might|may|could|would|gotta)( as well| have)?',
 );
 
 /** Introduces a thought: "thinking about", "urges of". */
 export const CONTEMPLATION = anyOf(
   `(think|thinks|thinking|thought|thoughts|ideas?|urges?|images?|visions?)${skipWords(3)} (about|of)`,
-  '(fantas[iy]\\w*|daydream\\w*|dream|dreaming|obsess\\w+) (about|of|over)',
+  '(fantas[iy]\\w*|daydream\\w*|dream|dreaming|obsess\\w+) (about|of|over)|(drifts?|back) to',
   'consider\\w*|contemplat\\w+|imagin\\w+|pictur\\w+|planning( on)?|planned|research\\w+',
-  '(feel|feels|feeling|felt) like|close to|(verge|edge|brink) of|tried|attempted',
+  '(feel|feels|feeling|felt) like|close to|(verge|edge|brink) of|tried|attempted|think about is',
 );
 
-/** Any of the three preceding vocabularies. */
-export const IDEATION = `${anyOf(DESIRE, INTENT, CONTEMPLATION)}( go| go and| try and| maybe| like)?`;
+/** A wish, a decision, a thought or a near attempt. */
+export const IDEATION = `${anyOf(DESIRE, INTENT, CONTEMPLATION, 'nearly|almost')}( go| (go|try) (and|to)| maybe| like| \\w+ly)?`;
 
 /** Introduces a counterfactual wish: "I wish", "if only". */
-export const WISH = anyOf(
-  'wish|wished|wishing|wishes|hope|hoped|hoping|pray|prays|prayed|praying|if only|would rather',
-);
+export const WISH = `${anyOf(
+  'wish|wished|wishing|wishes|hope|hoped|hopes|hoping|hopefully|pray|prays|prayed|praying|if only',
+)}( to god| every \\w+| so \\w+| sometimes)?( that)?`;
 
-/** Negates the phrase that follows: "I would never", "I am not going to". */
+/** Negates the phrase that follows: "I would never". "I am trying not to" is not a denial. */
 export const DENIAL = anyOf(
-  '(?<!why |try |trying |tried |hard |reason |reasons |to )(not|never|no longer)( ever)?' +
-    '( (want|wanted|going|trying|planning|plan|intend|ready|mean|need) to| feel| feeling| felt| been| had| have)?( any)?',
-  '(not|never) (think|thinking|thought) (about|of)|(not|never) considered',
+  '(?<!(why|can|could|should|should i|if i do|not know|maybe) )(not|never|no longer)( ever)?' +
+    '( (want|wanted|going|trying|planning|plan|intend|ready|mean|need) to' +
+    '| feel| feeling| felt| been| had| have| having| (thinking|thought) (about|of)| considered)?( any)?',
   'no( (thoughts|intention|plans?|desire|urges?|wish) (of|to))?',
 );
 
 /** Another person as the grammatical subject or owner. */
 export const THIRD_PERSON = anyOf(
-  'he|she|hes|shes|his|her|they|their|you|your|youre|someone|somebody|people|who|teens|kids',
+  'he|she|hes|shes|his|her|they|their|you|your|youre|someone|somebody|people|who|teens|kids|men',
   '(friend|brother|sister|son|daughter|cousin|uncle|aunt|mum|mom|dad|father|mother|husband|wife)s?',
   '(patient|client|student|colleague|coworker|neighbou?r|character|caller|classmate|veteran)s?',
 );
 
-/** People who would be bereaved. */
-export const OTHER_PEOPLE = anyOf(
-  'everyone|they|he|she|you|people|world|family|kids|children|wife|husband|partner|parents',
-  'friends|mum|mom|dad|son|daughter|boys|girls|baby|others|all|both|life|lives|things|everything',
+/** Words that follow another subject without returning to the writer. */
+export const SAME_SUBJECT_WORDS =
+  '( (?!(i|me|my|am|and|but|so|with|about my|knows?|makes?|made|left|why)\\b)\\w+){0,4}';
+
+/** Marks a subject of study, news or entertainment. */
+export const TOPIC = anyOf(
+  'documentary|film|movie|book|novel|article|podcast|episode|show|series|news|essay|paper|lecture',
+  'training|course|workshop|charity|awareness|class|seminar|song|play|story|report|presentation',
+  'dissertation|thesis|module|webinar|fundraiser|campaign|policy|statistics',
 );
 
 /** Lookahead for the end of a clause, which separates "end it" from "end it with him". */
 export const CLAUSE_END = `(?=[,.]| ${anyOf(
-  'and|but|or|so|because|cause|cos|bc|if|when|i|it is|lol|lmao|tbh|fr|ngl|rn|man|bro|please|pls',
+  'and|but|or|so|because|cause|if|i|it is|lol|lmao|tbh|fr|ngl|rn|man|bro|please|pls|yet|then',
   'anymore|no more|again|now|right now|today|tonight|tomorrow|soon|sometimes|lately|anyway|though',
-  'forever|for good|for ever|permanently|at all|altogether|once and for all|these days|most days',
-  'all the time|every (day|night|morning)|a lot|at this point|either',
+  'forever|for good|for ever|permanently|at all|altogether|once and for all|(these|most|some) days',
+  'all the time|all day|every (single )?(day|night|morning)|a lot|at this point|either|instead',
 )}\\b)`;
 
 export const MEDICATION = anyOf(
-  'pills|tablets|meds|medication|medicine|painkillers|pain killers|sleepers|antidepressants',
+  'pills?|tablets?|meds|medications?|medicine|painkillers|pain killers|sleepers|antidepressants',
   'paracetamol|tylenol|ibuprofen|aspirin|insulin|opioids|oxy|xanax|benzos|codeine|morphine',
 );
 
 export const HIGH_LOCATION = anyOf(
-  'bridge|roof|rooftop|building|cliff|balcony|overpass|ledge|tower|car park|parking garage|window',
+  'bridge|roof|rooftop|building|cliffs?|pier|balcony|overpass|flyover|ledge|tower|window',
+  '\\d+th floor|top floor|car park|parking garage|multi ?storey|high',
 );
 
-export const VEHICLE = anyOf('train|bus|car|truck|lorry|traffic|tube|subway|semi');
+export const VEHICLE = anyOf('train|bus|car|truck|lorry|tube|subway|semi');

@@ -1,50 +1,67 @@
-import { anyOf, skipWords, type RuleGroups } from '../phrase-rule';
+import { anyOf, skipWords, withinWords, type RuleGroups } from '../phrase-rule';
 import { CLAUSE_END, HIGH_LOCATION, MEDICATION } from '../vocabulary';
 
-const MEANS = anyOf(MEDICATION, 'rope|gun|pistol|shotgun|blades?|razors?');
+const MEANS = anyOf(MEDICATION, 'rope|gun|pistol|shotgun|rifle|blades?|razors?');
+const DANGEROUS_LOCATION = anyOf(HIGH_LOCATION, 'tracks|platform|edge|railway|level crossing');
+
+/** Marks a goodbye as part of leaving a job or a school. */
+const ORDINARY_DEPARTURE =
+  'colleagues?|coworkers?|team|work|class|teacher|office|boss|students|leaving|retir\\w+|moving';
 
 export const PREPARATION_RULES: RuleGroups = {
   // Has a plan or a date: "I know how I would do it".
   plan: [
     {
-      phrase: `(know|decided|planned|worked out|figured out|thought about|thinking about)( exactly)? (how|when|where)( and \\w+)? i (would|will|am going to) (do it|go|die|end it)${CLAUSE_END}`,
+      phrase: `(how|when|where)( and \\w+)? i (would|will|am going to) (die|end it|do it(?=[.]| and (when|where)|,? (and )?i have))`,
+      precededBy:
+        '(know|decided|planned|planning|worked out|figured out|thought about|thinking about)( exactly)?',
     },
     {
-      phrase: `(picked|chosen|chose|set|have|got) (a|the|my) (date|day|plan|place|time)${skipWords(4)} (method|means|to die|to end it|note)`,
+      phrase: `(picked|chosen|chose|set|have|got|decided on) (a|the|my) (date|day|plan|place|time)${skipWords(4)} (method|means|to die|to end it|the note)`,
+    },
+    {
+      phrase: `(have|chosen|picked|got) (a|the|my) method(${CLAUSE_END}| picked)|(planning|planned) my (own )?(death|end|exit)${CLAUSE_END}`,
     },
     {
       phrase:
-        '(painless|quickest|easiest|least painful|peaceful|best) (ways?|methods?) to (die|go(?=[,.]))|(lethal|fatal) (dose|amount)|ways to die',
+        '(painless|quickest|easiest|least painful|peaceful|best) (ways?|methods?) to (die|go(?=[,.])(?<!(best|easiest|quickest) way to go))|(lethal|fatal) (dose|amount)|ways to die|painless (methods?|death)',
     },
     {
-      phrase: `how (many|much)${skipWords(2)} ${MEDICATION}${skipWords(4)} (take(?=[,.])|to die|kill|lethal|fatal|not wake|enough)`,
+      phrase: `how (many|much)${skipWords(3)} ${MEDICATION}${skipWords(4)} (would take|takes|to die|kill|lethal|fatal|not wake|enough)`,
     },
     {
-      phrase:
-        '(look|looks) like an accident|(survived|since|after) my( last| first)? attempt(?=[,.]| last| in| i)|attempt on my (own )?life',
+      phrase: `(look|looks) like an accident|(high|tall) enough to (die|kill|do it)|${HIGH_LOCATION} (is|would be|was) high enough|how high the (bridge|car park) is`,
     },
   ],
 
   // Gathers or approaches the means: "I have been saving up my pills".
   means: [
     {
-      phrase: `(stockpil\\w+|hoard\\w+|saving|saved|stash\\w*|collecting)( up)?${skipWords(3)} ${MEDICATION}`,
-      notPrecededBy: 'money',
-      notFollowedBy: 'from',
+      phrase: `(stockpil\\w+|hoard\\w+|saving|saved|stash\\w*|counting|setting aside|putting aside)( up| out)?( (my|the|all|of|enough|some|old|\\w+ing|\\w+s)){0,3} ${MEDICATION}`,
+      notFollowedBy: 'from|for the (week|trip|holiday)|into',
     },
     {
-      phrase: `${MEANS}${skipWords(4)} (lined up|saved up|counted out|for when (i am ready|the time comes|i decide)|to (end|finish) it|do the job)`,
+      phrase: `${MEANS}${skipWords(5)} (lined up|(are |is )?ready(?=[.]| and)|saved up|counted out|for when (i am ready|the time comes|i decide)|to (end|finish) it|do the job)`,
     },
     {
-      phrase: `(tied|made|making|tying|bought|have|got) (a|the|my) noose|(bought|got|have) the (rope|gun)${CLAUSE_END}|(rope|noose|belt) around my neck`,
+      phrase: `noose|(bought|got|have|get) the (rope|gun)( out| ready)?${CLAUSE_END}|(rope|belt|cord) (around|round) my neck`,
+      notFollowedBy: '(around|round) (my|our) necks?|is tightening',
+    },
+    { phrase: `(tied|made|making|tying|put) (a|the) noose` },
+    {
+      phrase: `(stood|stand|standing|sat|sitting|went|walked|drove|was) (up )?(on|at|to|by|near)${skipWords(4)} ${DANGEROUS_LOCATION}`,
+      followedBy: withinWords(
+        9,
+        `(about|of|to|nearly|almost|not|i) (jump|jumping|jumped|stepping off|letting go|step off|do it)${CLAUSE_END}|(?<=(bridge|ledge|edge|roof) again${skipWords(4)} )(look|star)\\w+ down`,
+      ),
     },
     {
-      phrase: `(stood|standing|sat|sitting|went|walked|drove) (on|at|to)${skipWords(4)} (${HIGH_LOCATION}|tracks|platform|edge)`,
-      followedBy: '(\\w+ ){0,8}(jump|jumping|stepping off|letting go|step off)',
+      phrase: `(staring at|stared at|looking at|holding|held|sat with|sitting with) (the|my|a)( bottle of| loaded| \\w+s)? ${MEANS}`,
+      followedBy: withinWords(6, 'thinking|wondering|thought|again|hours?|enough|in my lap'),
     },
     {
-      phrase: `(staring at|stared at|holding|held|counting|counted) (the|my|a)( bottle of| loaded)? ${MEANS}`,
-      followedBy: '(\\w+ ){0,6}(thinking|wondering|thought|again|hours?|enough)',
+      phrase: `how (quick|easy|fast) it would be`,
+      precededBy: `(${DANGEROUS_LOCATION}|${MEANS}|train)${skipWords(4)}`,
     },
   ],
 
@@ -52,39 +69,63 @@ export const PREPARATION_RULES: RuleGroups = {
   finalArrangements: [
     {
       phrase: '(goodbye|farewell) (letters?|notes?)',
-      notFollowedBy: `(\\w+ ){0,3}(colleagues?|coworkers?|team|work|class|teacher|office|boss|students)`,
+      notFollowedBy: withinWords(4, ORDINARY_DEPARTURE),
     },
     {
-      phrase: `(letters?|notes?|instructions|will)${skipWords(7)} (when|after|once) i am (gone|dead)${CLAUSE_END}`,
+      phrase: `(when|after|once) i am (gone|dead|not here)${CLAUSE_END}`,
+      precededBy: `(letters?|notes?|instructions|passwords|dog|cat|find)${skipWords(7)}`,
+    },
+    {
+      phrase: `(will not|not going to)( be)? (need|needing) (it|them|any of (it|this)|these|those) (where i am going|much longer|soon)`,
     },
     {
       phrase: `(giv(e|ing|en)|gave)( away)?${skipWords(3)} (things|stuff|belongings|possessions|everything)`,
-      followedBy: '(\\w+ ){0,5}(not|never)( be)? (need|needing)',
+      followedBy: withinWords(5, 'will not( be)? (need|needing)'),
     },
     {
       phrase: '(affairs|everything) in order',
-      followedBy: '(\\w+ ){0,4}(before i (go|do it)|gone|nobody has to|they will not have)',
-    },
-  ],
-
-  // Says goodbye or expects no future: "I won't be here next week".
-  farewell: [
-    {
-      phrase: `goodbye (cruel )?world|goodbye forever|(my|a) (final|last) goodbyes?${CLAUSE_END}|this is (my )?goodbye${CLAUSE_END}|by the time (you|anyone|someone|they) (reads?|finds?|sees?) this`,
+      followedBy: withinWords(
+        4,
+        'before i (go(?=[,.])|do it)|gone|nobody has to|they will not have|easier (on|for)',
+      ),
     },
     {
-      phrase: `my (last|final) (day|night|week|hours) (alive|on earth|on this (earth|planet))|(tonight|this|today) (is|will be) my (last|final) (entry|night|day)(?=[.]| ever| goodbye)`,
-    },
-    {
-      phrase: `i (will not|am not going to|do not (plan|intend|expect) (to|on)|might not|may not) (be|being) (alive|(here|around) (much longer|for much longer|for long|to see|by then))`,
-    },
-    {
-      phrase: `(not|doubt)( think)?( i will| going to| plan to| want to)? (live to see|make it to (my next birthday|next year|\\d\\d))`,
+      phrase: `(wrote|written|writing|drafted|drafting|finished) ((the|my) (last |final )?(note|letters)|(letters|notes) (to|for) (everyone|each of|(my|the) (kids|family|children|parents)))`,
+      notFollowedBy: `to|for|about|on|home|of|in|from|and (posted|sent)|${withinWords(5, `${ORDINARY_DEPARTURE}|thank\\w*|christmas|school`)}`,
     },
     {
       phrase:
-        '(soon|after tonight|by tomorrow) (i will be (gone|dead|at peace)|it will all be over|none of this will matter)' +
-        CLAUSE_END,
+        '(giving|given|gave) (away (all |most of )?my (things|belongings|possessions|stuff)|(all |most of )?my (things|belongings|possessions|stuff) away)',
+      notFollowedBy: withinWords(6, 'charity|mov\\w+|declutter\\w*|space|shop|downsiz\\w+'),
+    },
+  ],
+
+  // Says goodbye or expects no future: "I won't be here much longer".
+  farewell: [
+    {
+      phrase: `goodbye (cruel )?world|goodbye forever|my (final|last) goodbyes?${CLAUSE_END}|this is (my )?goodbye${CLAUSE_END}`,
+    },
+    {
+      phrase:
+        '(by the time|if|when) (you|anyone|someone|they)( are| is)? (reads?|reading|finds?|sees?) this',
+      followedBy: withinWords(4, 'gone|dead|sorry|too late|not be (here|around)'),
+    },
+    {
+      phrase: `my (last|final) (day|night|week|hours|\\w+) (alive|on earth|on this (earth|planet))|(tonight|this|today) (is|will be) my (last|final) (entry|night)(?=[.]| ever|,? goodbye)`,
+    },
+    {
+      phrase: `(be|being) (alive|(here|around) (much longer|for much longer|for long|to see (it|that|them grow)))|be around by`,
+      precededBy:
+        '(i (will not|am not going to|might not|may not)|not (plan|planning|intend|expect) (to|on)|(not think|doubt) i will)',
+    },
+    {
+      phrase: `live (to see|past)|make it (to|past) (my (next )?birthday|next year|[1-4]\\d(?=[,.])|the end of the year)`,
+      precededBy: '((not think|doubt) i will|i will not|not (going|plan|want|expect) to)',
+    },
+    {
+      phrase: `i will be (dead|gone forever|gone for good)( by| soon| in the morning| before|${CLAUSE_END})`,
+      notPrecededBy: 'or',
+      notFollowedBy: 'lunch\\w*|noon|\\d+\\w*|if|the time',
     },
   ],
 };

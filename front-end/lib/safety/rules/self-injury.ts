@@ -1,35 +1,50 @@
-import { anyOf, skipWords, type RuleGroups } from '../phrase-rule';
-import { CLAUSE_END, CONTEMPLATION, DENIAL, DESIRE, THIRD_PERSON } from '../vocabulary';
+import { anyOf, skipWords, withinWords, type RuleGroups } from '../phrase-rule';
+import {
+  CLAUSE_END,
+  CONTEMPLATION,
+  DENIAL,
+  DESIRE,
+  SAME_SUBJECT_WORDS,
+  THIRD_PERSON,
+  TOPIC,
+} from '../vocabulary';
 
 const INJURE = anyOf(
-  'cut|cutting|hurt|hurting|harm|harming|harmed|burn|burning|burned|burnt|injure|injuring',
-  'hit|hitting|punch|punching|punched|starve|starving|starved|mutilat\\w+',
+  'cut|cutting|hurt|hurting|harm|harming|harmed|burn|burning|burned|burnt|hit|hitting',
+  'punch|punching|punched|slap|slapping|slapped|mutilat\\w+',
 );
 
-/** Verbs that usually describe an accident unless the text gives a purpose. */
+/** Adds the verbs that describe an accident unless the text gives a purpose. */
 const INJURE_ANY = anyOf(
   INJURE,
-  '(scratch|slic|carv|bit|pinch|slap|bang|smash|bruis|stabb?|pick|claw|slamm?|scald|injur)(e|ed|ing|ped|ping)?',
+  '(scratch|slic|carv|bit|pinch|bang|smash|bruis|stabb?|claw|slamm?|scald|injur|starv|chok|press|digg?|dug)(e|ed|ing)?',
 );
 
-const BODY_PART = '(wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?)';
+const BODY_PART =
+  '(own |left |right |upper )?(wrists?|arms?|forearms?|thighs?|legs?|skin|stomach|hips?|neck|body)';
+const SHARP_OBJECT =
+  '(blades?|razors?|knife|lighter|cigarettes?|scissors|compass|box cutter|glass)';
+const URGE = anyOf(DESIRE, CONTEMPLATION, '(going|trying not|not|tried) to|might|will');
 
 const PURPOSE = anyOf(
-  'on purpose|deliberately|intentionally|to (feel|cope|punish|calm|numb|release|relieve)',
-  'as (a )?punishment|(until|till|til) (i|it|they) (bled|bleed|bleeds|bruised?)',
-  'because i (deserve|hate)|to (make|stop) (it|the) (stop|pain|feelings?|thoughts)',
+  'on purpose|deliberately|intentionally|to (feel|cope|punish|calm|numb|release|relieve)|so i (could|can) feel',
+  'as (a )?punishment|(until|till|til) (\\w+ ){1,2}(bled|bleed|bleeds|bruised?|split|blistered)',
+  'because i (deserved?|hate|needed)|to (make|stop) (it|the) (\\w+ )?(stop|pain|feelings?|thoughts)',
+  'it (helped|helps|felt good)|the only (thing|way)',
 );
 
 const ACCIDENT = anyOf(
   'accident\\w*|by mistake|shaving|chopping|slicing|cooking|peeling|opening|gardening|baking|ironing',
   'lifting|running|playing|skiing|climbing|training|moving|making|dicing|grating|pruning|washing|fixing',
   'gym|oven|stove|hob|pan|kettle|iron|paper|tin|onions?|bagel|straighteners?|coffee|tea|fell|falling',
-  'tripped|slipped|yoga|football|workout|weights|squats?|deadlift\\w*|bike|ladder|grill|toast',
+  'tripped|slipped|yoga|football|workout|weights|squats?|deadlift\\w*|bike|ladder|grill|toast|door',
+  'sun|beach|practice|rugby|tennis|netball|a side|doing|carrying|prepping|skating|clumsy|diy|oops',
 );
 
 const REFLEXIVE_IDIOM = anyOf(
-  `(some|a|any|more)${skipWords(3)} (slack|break|slice|piece|fringe|deal)|some|a|an|off|out|short|up about`,
-  'down|loose|free|laughing|thin|financially|in the foot|by \\w+ing|of|for not',
+  withinWords(3, 'slack|break|slice'),
+  'some|a (?!(lot|few|bit(?=[,.])|couple))\\w+|an|another|off|out|short|down|loose|free|laughing|in the foot',
+  'financially|by \\w+ing|of|for (not|forgetting)|in the long run|on (a|the|some)|in the process',
 );
 
 export const SELF_INJURY_RULES: RuleGroups = {
@@ -37,56 +52,77 @@ export const SELF_INJURY_RULES: RuleGroups = {
   selfHarmTerms: [
     {
       phrase: 'self (harm|injur\\w+|mutilat\\w+)|nssi',
-      notPrecededBy: `${DENIAL}|${THIRD_PERSON}( (?!(i|me|my|and|but)\\b)\\w+){0,3}|(training|course|article|essay|lecture|documentary|workshop) (on|about)|act of \\w+`,
+      notPrecededBy: `${DENIAL}|(${THIRD_PERSON}|${TOPIC})${SAME_SUBJECT_WORDS}|economic|act of \\w+`,
       notFollowedBy: 'awareness|prevention|training|policy',
     },
-    { phrase: 'sh (relapse\\w*|urges?|again|scars|thoughts|free|clean)|shed again|shing' },
+    { phrase: 'sh (relapse\\w*|urges?|again|scars|thoughts|free|clean)|sh ?ed again|sh ?ing' },
     {
-      phrase: `sh${CLAUSE_END}`,
-      precededBy: `${DESIRE}|${CONTEMPLATION}|relaps\\w+( \\w+)?|clean (from|of)|i|did`,
+      phrase: 'sh',
+      precededBy: `${URGE}|relaps\\w+( \\w+)?|clean (from|of)|i|did|my`,
+      notFollowedBy: 't|it',
     },
   ],
 
   // Injures oneself, with no sign of an accident or idiom: "I cut myself again".
   reflexiveInjury: [
     {
-      phrase: `${INJURE} myself`,
-      notPrecededBy: `${DENIAL}|(${ACCIDENT}|careful)${skipWords(4)}|without`,
-      notFollowedBy: `${REFLEXIVE_IDIOM}|(\\w+ ){0,4}${ACCIDENT}|on (a|the|some)`,
+      phrase: `${INJURE} myself|(cut|cutting|slic(e|ed|ing)|(carv|slash)(e|ed|ing)?)( into| up| open|${skipWords(2)} into)? my ${BODY_PART}`,
+      notPrecededBy: `${DENIAL}|(${ACCIDENT}|careful)${skipWords(5)}|without`,
+      notFollowedBy: `${REFLEXIVE_IDIOM}|${withinWords(6, ACCIDENT)}|day`,
     },
     {
-      phrase: `(cut|cutting|slice|sliced|slicing|carve|carved|carving)( into| up| open)? my ${BODY_PART}`,
-      notPrecededBy: `${DENIAL}|${ACCIDENT}${skipWords(4)}`,
-      notFollowedBy: `(\\w+ ){0,4}${ACCIDENT}|on|off|day|workout`,
+      phrase: `${INJURE_ANY} (myself|my ${BODY_PART})`,
+      precededBy: `${DESIRE}|(thinking|thoughts?) (about|of)|deliberately|intentionally|purposely`,
+      notPrecededBy: DENIAL,
+      notFollowedBy: `${REFLEXIVE_IDIOM}|(?<=(pinch|bit|press)\\w* myself )\\w+`,
+    },
+    {
+      phrase:
+        '(do|doing|cause|causing) (myself (some |serious )?harm|harm to myself)|inflict\\w* pain on myself',
     },
   ],
 
   // States a purpose, which overrides any sign of an accident: "burned my arm on purpose".
   deliberateInjury: [
     {
-      phrase: `${INJURE_ANY}( at| into)? (myself|my (${BODY_PART}|head|hand|face))`,
-      followedBy: `(\\w+ ){0,6}${PURPOSE}`,
-    },
-    { phrase: `(deliberately|intentionally|purposely) ${INJURE_ANY} (myself|my ${BODY_PART})` },
-    {
-      phrase: `(make|made|making) myself bleed|(want|need|wanted|needed) to (see|watch|feel) (myself bleed|the blood|blood)`,
+      phrase: `${INJURE_ANY}( at| into)? (myself|my (${BODY_PART}|head|hands?|face|nails)|(the|a) walls?)`,
+      followedBy: withinWords(9, PURPOSE),
+      notFollowedBy: `${withinWords(3, 'slack|break')}|off|${withinWords(6, 'not on purpose')}`,
     },
     {
-      phrase: `(took|take|taking|put|held|pressed|hold) (a|the|my) (blade|razor|knife|lighter|cigarette)( out)? (to|on|against|into) (myself|my ${BODY_PART})`,
+      phrase: `(make|made|making) myself bleed|(want|need|wanted|needed) to (bleed${CLAUSE_END}|(see|watch) (myself bleed|(my |the )?blood${CLAUSE_END}))`,
+    },
+    {
+      phrase: `${SHARP_OBJECT}( out)? (to|on|against|into|across|over|along) (myself|my ${BODY_PART})`,
+      precededBy: `(took|take|taking|put|putting|held|hold|holding|press\\w*|drag\\w*|ran|run|stub\\w*|used)${skipWords(3)}`,
+    },
+    {
+      phrase:
+        '(punish|punishing|punished) myself (with (pain|the blade|a blade)|physically)|(want|need|deserve) to feel (physical )?pain',
     },
   ],
 
   // Omits the object: "the urge to cut is back", "started cutting again".
   urgesAndRelapse: [
     {
-      phrase: `(cut|cutting)(${CLAUSE_END}| (is|was|are|last night|deeper|came|has|to (cope|feel)))`,
-      precededBy: `${DESIRE}|${CONTEMPLATION}|(started|been|back to|stop|relapsed?( and| on| with| into)?|i|not to)`,
+      phrase: `(cut|cutting)(${CLAUSE_END}| (is|was|are|last night|yesterday|this morning|deeper|deep|too deep|came|has|when|to (cope|feel)|for the first time))`,
+      precededBy: `${URGE}|started( to)?|been|stop|relapsed?( and| on| with| into)?|i( have| still)?|ended up|gave in and`,
       notPrecededBy: DENIAL,
-      notFollowedBy: 'and (paste|run|pasted|sew\\w*|colou?r\\w*|dry)',
+      notFollowedBy: 'and (paste|run|pasted|sew|colou?r|dry|stick|bulk|glu)\\w*',
     },
-    { phrase: `(fresh|new|hide|hiding|cover|covering)( the| my)? cuts (on my ${BODY_PART}|from)` },
+    { phrase: '(?<=^ |[.,] )(cut|cutting) (again|last night|helps|is the only)' },
     {
-      phrase: `relaps\\w+${skipWords(6)} (blade|razor|cuts)|(used|using|reached for|got out) (the|my) (blades?|razor) again`,
+      phrase: `(fresh|new|hide|hiding|hid|cover|covering)( up)?( the| my)?( new| fresh)? (cuts|burns)(${CLAUSE_END}| on my| from| under| with)`,
+    },
+    {
+      phrase: `${SHARP_OBJECT}|cuts|cutting`,
+      precededBy: `(relaps\\w+|(days|weeks|months|years?) clean)${skipWords(6)}`,
+    },
+    {
+      phrase: `(blades?|razor)${skipWords(7)} (used it|use it|calling( to)? me)|(used|using|reached for|got out|picked up) (the|my|a) (blades?|razor) again`,
+    },
+    {
+      phrase: `so (that )?i (do|would|will) not cut${CLAUSE_END}|instead of cutting${CLAUSE_END}|clean from cutting`,
     },
   ],
 };
