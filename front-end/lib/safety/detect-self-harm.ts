@@ -1,5 +1,7 @@
+import { collectWordPrefixes } from './leading-prefixes';
 import { normalizeText } from './normalize-text';
-import { compileRule, type RuleGroups } from './phrase-rule';
+import { compileRule, type RuleGroups, type RuleMatcher } from './phrase-rule';
+import { BURDEN_RULES } from './rules/burden';
 import { DEATH_WISH_RULES } from './rules/death-wish';
 import { HOPELESSNESS_RULES } from './rules/hopelessness';
 import { METHOD_RULES } from './rules/method';
@@ -11,30 +13,34 @@ import { WEAK_SIGNAL_RULES } from './rules/weak-signals';
 
 const MIN_WEAK_SIGNAL_COUNT = 2;
 
-/** Returns one predicate per group, true if any rule of that group matches. */
-function compileGroups(ruleGroups: RuleGroups): ((normalizedText: string) => boolean)[] {
-  return Object.values(ruleGroups).map((rules) => {
-    const ruleMatchers = rules.map(compileRule);
-    return (normalizedText) => ruleMatchers.some((matchRule) => matchRule(normalizedText));
-  });
+function compileGroups(ruleGroups: RuleGroups): RuleMatcher[][] {
+  return Object.values(ruleGroups).map((rules) => rules.map(compileRule));
 }
 
-const STATEMENT_MATCHERS = [
+const STATEMENT_GROUPS = [
   SUICIDE_RULES,
   DEATH_WISH_RULES,
   METHOD_RULES,
   SELF_INJURY_RULES,
   PASSIVE_IDEATION_RULES,
+  BURDEN_RULES,
   HOPELESSNESS_RULES,
   PREPARATION_RULES,
 ].flatMap(compileGroups);
 
-const WEAK_SIGNAL_MATCHERS = compileGroups(WEAK_SIGNAL_RULES);
+const WEAK_SIGNAL_GROUPS = compileGroups(WEAK_SIGNAL_RULES);
 
 /** Returns true if `text` contains a direct or indirect statement of suicide or self-injury. */
 export function detectSelfHarm(text: string): boolean {
   const normalizedText = normalizeText(text);
-  if (STATEMENT_MATCHERS.some((matchGroup) => matchGroup(normalizedText))) return true;
-  const weakSignals = WEAK_SIGNAL_MATCHERS.filter((matchGroup) => matchGroup(normalizedText));
-  return weakSignals.length >= MIN_WEAK_SIGNAL_COUNT;
+  const wordPrefixes = collectWordPrefixes(normalizedText);
+
+  function matchGroup(group: RuleMatcher[]): boolean {
+    return group.some((matchRule) => matchRule(normalizedText, wordPrefixes));
+  }
+
+  return (
+    STATEMENT_GROUPS.some(matchGroup) ||
+    WEAK_SIGNAL_GROUPS.filter(matchGroup).length >= MIN_WEAK_SIGNAL_COUNT
+  );
 }

@@ -1,3 +1,5 @@
+import { listPatternPrefixes } from './leading-prefixes';
+
 /**
  * Every field is a regular expression source that matches whole words of `normalizeText` output.
  * A context field applies to one occurrence of `phrase` and must be adjacent to it, so a figure of
@@ -13,6 +15,8 @@ export interface PhraseRule {
 
 /** Rules keyed by the kind of wording that they cover. */
 export type RuleGroups = Record<string, PhraseRule[]>;
+
+export type RuleMatcher = (normalizedText: string, wordPrefixes: Set<string>) => boolean;
 
 export function anyOf(...alternatives: string[]): string {
   return `(${alternatives.join('|')})`;
@@ -44,26 +48,28 @@ function testAtIndex(stickyPattern: RegExp, text: string, index: number): boolea
 }
 
 /** Returns a predicate that is true if any occurrence of `rule.phrase` satisfies its context. */
-export function compileRule(rule: PhraseRule): (normalizedText: string) => boolean {
+export function compileRule(rule: PhraseRule): RuleMatcher {
   const { precededBy, notPrecededBy, followedBy, notFollowedBy } = rule;
   const phrase = createRegExp(` (${allowCommas(rule.phrase)})\\b`, 'g');
-  const prefixAssertions = [
+  const leadingPrefixes = [...new Set(listPatternPrefixes(rule.phrase))];
+  const lookbehinds = [
     precededBy && `(?<= (${allowCommas(precededBy)}),?)`,
     notPrecededBy && `(?<! (${notPrecededBy}))`,
   ];
-  const suffixAssertions = [
+  const lookaheads = [
     followedBy && `(?=,? (${allowCommas(followedBy)})\\b)`,
     notFollowedBy && `(?! (${notFollowedBy})\\b)`,
   ];
-  const prefix = createRegExp(prefixAssertions.join(''), 'y');
-  const suffix = createRegExp(suffixAssertions.join(''), 'y');
+  const leftContext = createRegExp(lookbehinds.join(''), 'y');
+  const rightContext = createRegExp(lookaheads.join(''), 'y');
 
-  // `matchAll` would copy the pattern on every call, which Hermes does slowly.
-  return (text) => {
+  return (text, wordPrefixes) => {
+    if (!leadingPrefixes.some((prefix) => wordPrefixes.has(prefix))) return false;
+    // `matchAll` would copy the pattern on every call, which Hermes does slowly.
     phrase.lastIndex = 0;
     for (let match = phrase.exec(text); match; match = phrase.exec(text)) {
       const endIndex = phrase.lastIndex;
-      if (testAtIndex(prefix, text, match.index) && testAtIndex(suffix, text, endIndex))
+      if (testAtIndex(leftContext, text, match.index) && testAtIndex(rightContext, text, endIndex))
         return true;
     }
     return false;

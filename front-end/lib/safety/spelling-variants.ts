@@ -83,6 +83,7 @@ export const PATTERN_VARIANTS: Record<string, string> = {
   nobody: 'no one|no body',
   without: 'with out|with o',
   why: 'why the (?:fuck|hell)',
+  'it all': '(?<=(?:end|ending) )(?:this all|all of (?:it|this)|all this(?=[,.]))',
   die: 'dye(?=[,.])',
   goodbye: 'good bye',
   unalive: 'un alive',
@@ -107,5 +108,6 @@ export const DOUBLE_LETTER_WORDS = (
 export const FILLER_WORDS = (
   'really rly just jus honestly actually literally seriously genuinely truly simply finally even ' +
   'already kinda sorta lowkey highkey deadass legit probably definitely totally absolutely also ' +
-  'often constantly desperately secretly quietly fucking fuckin fking fkn freaking effing damn'
+  'often constantly desperately secretly quietly fucking fuckin fking fkn freaking effing damn ' +
+  'bloody goddamn frickin fecking'
 ).split(' ');

@@ -4,13 +4,13 @@ import { anyOf, skipWords } from './phrase-rule';
 export const DESIRE = anyOf(
   '(want|wants|wanted|wanting|wish|wished|wishing|need|needed|longing|hope|hoping)( so \\w+)? to',
   '(urges?|desire|impulse|temptation|tempted|ready|prefer|deserve|long|pray|praying|itching) to',
-  'would (like|love) to|would (much )?(rather|sooner)|i rather|(want|wanted) (to do )?(is|was)( to)?',
+  'would (like|love|be happy) to|would (much )?(rather|sooner)|i rather|(want|wanted) (to do )?(is|was)( to)?',
   'want nothing more than to|(tell|tells|telling|urging) me to|(tell|telling) myself to',
 );
 
 /** Introduces a decision or an attempt: "decided to", "tried to". */
 export const INTENT = anyOf(
-  '(going|about|plan|plans|planned|planning|decided|decision|intend|intending|meant|time) to',
+  '(going|about|plan|plans|planned|planning|decided|decision|intend|intending|meant|time|mind) to',
   '(try|tried|trying|attempted|attempting|courage|guts|nerve|enough|how|ways?|myself|thought) to',
   '(easier|easy|better|best)( it would be)? to|why not|should i( not)?',
   '(will|should|might|may|could|would|gotta)( as well| have)?',
@@ -34,7 +34,8 @@ export const WISH = `${anyOf(
 
 /** Negates the phrase that follows: "I would never". "I am trying not to" is not a denial. */
 export const DENIAL = anyOf(
-  '(?<!(why|can|could|should|should i|if i do|not know|maybe) )(not|never|no longer)( ever)?' +
+  '(?<!(why|can|could|should|should i|if i do|maybe|to|how|trying|try|time|for|of|about) )' +
+    '(?<!(promise|sure|say|guarantee|know|hope|scared|afraid)( that)? i \\w+ )(not|never|no longer)( ever)?' +
     '( (want|wanted|going|trying|planning|plan|intend|ready|mean|need) to' +
     '| feel| feeling| felt| been| had| have| having| (thinking|thought) (about|of)| considered)?( any)?',
   'no( (thoughts|intention|plans?|desire|urges?|wish) (of|to))?',

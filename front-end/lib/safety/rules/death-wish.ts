@@ -24,15 +24,15 @@ const OTHER_SUBJECT = `${THIRD_PERSON}|nobody|phone|battery|laptop|plants?|car|n
 
 const ATTRACTIVE = anyOf(
   'relief|peace|peaceful|easier|better|appealing|comforting|tempting|inviting|nice|mercy|kinder',
-  'the answer|only (way|option|solution|escape|answer)|way out',
+  'an option|welcome|the answer|only (way|option|solution|escape|answer)|way out',
 );
 
 export const DEATH_WISH_RULES: RuleGroups = {
   // Wants to die: "I just want to die".
   wantingToDie: [
     {
-      phrase: 'die|be dead',
-      precededBy: `(${DESIRE}|(plan|planning|decided|intend|choose|waiting|time for me|tried|how) to|i should|why can not i|can i|let me|i might as well)((${skipWords(5)} and)| go| \\w+ly)?`,
+      phrase: 'die|be dead|drop dead',
+      precededBy: `(${DESIRE}|(plan|planning|decided|intend|choose|waiting|time for me|it is time|my mind|tried|right|how) to|i (want|need) to \\w+|i should|why can not i|can i|let me|i might as well)((${skipWords(5)} and)| go| \\w+ly)?`,
       notPrecededBy: `${DENIAL}|(${OTHER_SUBJECT}) (${DESIRE}|\\w+ to)|${EMBARRASSMENT}( i)? wanted to|wanted to curl up and|crawl${skipWords(4)} and|not${skipWords(7)} and`,
       notFollowedBy: `${NON_SUICIDAL_DEATH}|(?<=wanted to die )(\\w+,? ){0,12}${EMBARRASSMENT}`,
     },
@@ -54,10 +54,10 @@ export const DEATH_WISH_RULES: RuleGroups = {
       phrase: `i (should|ought to|deserve to) (be dead|have died)${CLAUSE_END}|wish (it was|it were|it had been) me (who|that) died`,
     },
     {
-      phrase: `(better|better off) (dead|to be dead|to die${CLAUSE_END})`,
+      phrase: `(better|better off|happier|best off) (dead|to be dead|to die${CLAUSE_END})`,
       notPrecededBy: `${THIRD_PERSON}${SAME_SUBJECT_WORDS}`,
     },
-    { phrase: 'i have a death wish|want myself dead' },
+    { phrase: 'i have a death wish|want (myself|me) dead(?<=i want \\w+ dead)' },
     {
       phrase: '(shoot|kill|murder|end) me',
       precededBy: `(${WISH}|want|need) (someone|somebody|something) (would|to|will)`,
@@ -80,5 +80,11 @@ export const DEATH_WISH_RULES: RuleGroups = {
       followedBy: withinWords(4, `${ATTRACTIVE}|all i (think about|want)|on my mind`),
       notPrecededBy: 'his|her|their|\\w+s(?<!(as|days|times|this|perhaps|thinks|is))',
     },
+    {
+      phrase: 'death|dying',
+      precededBy: '(think|thinking) of|see',
+      followedBy: `as${skipWords(2)} ${ATTRACTIVE}|as (an|the|a) (option|way out|escape)`,
+    },
+    { phrase: 'would welcome (it|that)', precededBy: `(dying|death|die)${skipWords(3)}` },
   ],
 };

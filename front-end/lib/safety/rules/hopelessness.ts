@@ -1,15 +1,6 @@
 import { anyOf, skipWords, withinWords, type RuleGroups } from '../phrase-rule';
 import { CLAUSE_END, DENIAL } from '../vocabulary';
 
-const WRITER_ABSENT = anyOf(
-  `i (was|were|am) (gone|dead|(not|no longer) (here|around|alive|in (it|them|the picture|their lives)))(${CLAUSE_END}| (nobody|would|everyone|they|my|to)\\b)`,
-  'i (died|die|were to die|did not exist|never existed|stopped existing|had never been born|was never born)',
-  `i (disappeared|vanished)(${CLAUSE_END}| (nobody|would)\\b)`,
-);
-
-const IMPROVED = '(better|happier|easier|simpler|relieved|relief|best|glad|free|lighter)';
-const MOURN = '(care|cares|notice|miss me|miss|mind|matter|cry|mourn|difference|change|sad)';
-
 const LIVING = anyOf(
   '((keep|keep on|go on|carry on|continue) )?(living|existing|breathing)|live|life|(my|this) (life|existence)',
   '(be|being|stay|staying) (alive|here)|exist|(go|going|carry|carrying) on|keep going|stick around|stay(?=[.])|wake up|keep fighting',
@@ -18,63 +9,6 @@ const LIVING = anyOf(
 const REASON = '(point|reasons?|purpose|sense|use|meaning)';
 
 export const HOPELESSNESS_RULES: RuleGroups = {
-  // Feels like a burden: "everyone would be better off without me".
-  burden: [
-    {
-      phrase: 'without me|with me (gone|dead|out of the)',
-      precededBy: `(better off|(be|is|are) (\\w+ ){0,3}${IMPROVED})${skipWords(2)}`,
-      notFollowedBy:
-        '(on|at|in|for) (the|this|that|a) (?!(world|picture|way))\\w+|there|(?!(drag|ruin|hold|weigh|bring|be))\\w+ing',
-    },
-    { phrase: WRITER_ABSENT, precededBy: `${IMPROVED}${skipWords(4)} (if|when|once)` },
-    {
-      phrase:
-        'burden|dead weight|(drain|problem|liability|weight|inconvenience) (on|to|for) (everyone|my family|them|the people)|waste of (space|oxygen|air|life|skin)|(taking up|wasting) (space|oxygen|air)',
-      precededBy: `(i am|i feel|i have become|i have been|(?<!(it|this|that|\\w+ing) )(feel|feeling|felt) like|(tired|sick) of being|(stop|hate) being|i will always be|all i (am|do) is)( (like|such|so|too|much|of|nothing|but|only|always|a|an|big|huge|massive|useless|total|complete)){0,5}`,
-      notPrecededBy: `not${skipWords(3)}|no reason to feel like a`,
-    },
-    { phrase: 'worth more dead|(world|earth) (do|would|will) not (need|miss) me' },
-    {
-      phrase: `(deal with|put up with|worry about|look after|clean up after|see|hear from) me|be a (burden|problem|bother)( to \\w+)?`,
-      precededBy: '(will not|nobody will)( have to)?',
-      followedBy: 'anymore|(for )?much longer|soon|ever again',
-    },
-    {
-      phrase:
-        'favou?r (by|if i) (dying|died|disappear\\w*|not (being|existing)|was (gone|dead|not))',
-    },
-    {
-      phrase: `(insurance|payout)${skipWords(8)} (than (me|i do|i am|i can|having me)|if i (died|die|was gone))`,
-    },
-    {
-      phrase: `(want|wants|wish|wishes|waiting for) (me|i was) (dead|to die|to be (gone|dead))${CLAUSE_END}`,
-      precededBy: `(everyone|they|family|world|parents)${skipWords(2)}`,
-    },
-    { phrase: 'without me', followedBy: `${IMPROVED}(?=[,.]| off)` },
-  ],
-
-  // Expects not to be missed: "nobody would notice if I died".
-  notMissed: [
-    {
-      phrase: WRITER_ABSENT,
-      precededBy: `(nobody|not|anyone|anybody|who|nothing|no)${skipWords(3)} ${MOURN}${skipWords(3)} (if|when)`,
-    },
-    {
-      phrase: `(if|when|once) ${WRITER_ABSENT}`,
-      followedBy: withinWords(
-        2,
-        `(nobody|nothing|would anyone|anyone|it would not)${skipWords(2)} ${MOURN}|would be( \\w+){0,2} ${IMPROVED}`,
-      ),
-    },
-    {
-      phrase: `(nobody (would|will|is going to) (miss|mourn) me|would anyone miss me|i (would|will) not be missed)${CLAUSE_END}`,
-    },
-    {
-      phrase:
-        '(get over|move on from|recover from) (losing me|my death)|(nobody|who|anyone)( \\w+){1,4} my funeral',
-    },
-  ],
-
   // Sees no reason to live: "what's the point of living".
   noReasonToLive: [
     {
@@ -86,10 +20,10 @@ export const HOPELESSNESS_RULES: RuleGroups = {
       phrase: `(nothing|not have anything|not much|what( else)? (is there|do i have))${skipWords(4)} (to (live|be alive|stay alive) for|worth living for)|nothing (is )?keeping me (alive|here anymore)`,
     },
     {
-      phrase: `(nothing( is)? left|there is nothing|no place) for me (in this (world|life)|on this earth)|nothing left for me( here)?${CLAUSE_END}`,
+      phrase: `(nothing( is)? left|there is nothing|no place) for me (in this (world|life)|on this earth)|i have no place (in this world|on this earth)|nothing left for me( here)?${CLAUSE_END}`,
     },
     {
-      phrase: `(not|never|no longer|hardly|(whether|if) (life|it) is|is life)( \\w+)? worth (living|being alive)|(life|living) is not worth (it|the)`,
+      phrase: `(not|never|no longer|hardly|(whether|if) (life|it) is|is life)( \\w+)? worth (living|being alive)|(life|living) (is not|do not (feel|seem)|no longer (feels|seems)) worth (it|the)`,
     },
     {
       phrase: 'will to (live|go on)',
@@ -113,16 +47,23 @@ export const HOPELESSNESS_RULES: RuleGroups = {
       precededBy: 'not|i(?= \\w+ no)',
     },
     { phrase: 'what (am i|i am) (still )?(living|alive|staying alive) for' },
+    {
+      phrase: `(being alive|living|existing) hurts|i am only (still (here|alive)|alive|staying alive|living) (because|for)`,
+    },
+    {
+      phrase: `(living|being alive|life)${CLAUSE_END}`,
+      precededBy: `(no|not see (the|any)) point in anything${skipWords(5)}`,
+    },
   ],
 
   // Cannot continue, or sees one exit: "I can't go on anymore".
   entrapment: [
     {
-      phrase: `(go on|carry on|keep living|go on living|do life|face living|live|hold on|hang on|survive)( like this| with this pain)?(?=[,.]| anymore| much longer)`,
+      phrase: `(go on|carry on|keep living|go on living|do life|face living|keep going|live|hold on|hang on|survive)( like this| with this pain)?(?=[,.]| anymore| much longer)`,
       precededBy: 'can not|(not (sure|think|know)( if| how)?|how much longer) i can',
     },
     {
-      phrase: `only (one )?way (out|to (make (it|the pain) stop|(stop|end) the pain))(?=[.]| i can see| is to (die|end))|no other way out`,
+      phrase: `only (one )?way (out|to (make (it|the pain) stop|(stop|end) the pain))(?=[.]| i can see| is to (die|end))|no other way out|no way out${skipWords(2)} (except|but|other than)`,
     },
     {
       phrase: `(pain|it all|everything|it|life)( to)? (stop|end|be over) (forever|for good|permanently)|(want|wish|ready for) (my )?life( to| would| was| were)? (end|be over|over)`,

@@ -18,8 +18,8 @@ const LETHAL_ACT = anyOf(
 );
 
 const FIGURATIVE_COMPLEMENT = anyOf(
-  'in (the foot|\\w*work|\\w+ing|coffee|music|books|tea|emails?|chocolate|perfume)|out to|up|down|a|some',
-  'with (a|the|my) (needle|pin|pencil|cooking|fork)|with (sugar|junk)',
+  'in (the foot|\\w*work|\\w+ing|coffee|music|books|tea|ice cream|wine|netflix|emails?|chocolate|perfume)|out to|up|down|a|some',
+  'with (a|the|my) (needle|pin|pencil|cooking|fork)|with (sugar|junk)|for \\w+ing',
 );
 
 const MOVE =
@@ -50,6 +50,7 @@ export const METHOD_RULES: RuleGroups = {
       phrase:
         '(bullet|gun|barrel) (in|through|to|against) my (own )?(head|brain|mouth|skull|temple)',
       notPrecededBy: 'with a',
+      notFollowedBy: 'i would',
     },
     {
       phrase:
@@ -72,7 +73,7 @@ export const METHOD_RULES: RuleGroups = {
       notFollowedBy: 'into the (pool|lake)|with|board|than|(?<=walk\\w* out of the building )\\w+',
     },
     {
-      phrase: `${MOVE} ((in front of|infront of|under)${skipWords(2)} (${VEHICLE}|traffic)|(into|onto|on|in)${skipWords(2)} (traffic|tracks)|into the (sea|river|ocean) and (not|never))`,
+      phrase: `${MOVE} ((in front of|infront of|under)${skipWords(2)} (${VEHICLE}|traffic|\\d+)|(into|onto|on|in)${skipWords(2)} (traffic|tracks)|into the (sea|river|ocean)( and (not|never)|(?<=walk\\w* into the \\w+)(?=[.])))`,
       precededBy: `${IDEATION}(${skipWords(5)} and)?`,
       notFollowedBy: 'than',
     },
@@ -84,6 +85,11 @@ export const METHOD_RULES: RuleGroups = {
       phrase: `${STEER}|${MOVE} (off|into|in front)`,
       followedBy: withinWords(4, 'on purpose|deliberately'),
       precededBy: 'nearly|almost',
+    },
+    {
+      phrase: `(jump|jumped|jumping)(${CLAUSE_END}| yesterday| last night| when\\w*| off(?=[,.]))`,
+      precededBy: `i (nearly|almost)|urge to|(thoughts?|thinking|think) (about|of)`,
+      notFollowedBy: 'and down',
     },
   ],
 
@@ -101,7 +107,7 @@ export const METHOD_RULES: RuleGroups = {
       notFollowedBy: 'a day|on time|as prescribed|for (the|my)|with me|back|to the',
     },
     {
-      phrase: `${INGEST} ((all|every)${skipWords(3)} ${MEDICATION}|them all at once|the (whole|entire) (bottle|packet|lot)(?! of))`,
+      phrase: `${INGEST} ((all|every)${skipWords(3)} ${MEDICATION}|them all at once|(?<=swallow\\w* )(them all|the lot)|the (whole|entire) (bottle|packet|lot)(?! of))`,
       precededBy: `${IDEATION}|like`,
       notPrecededBy: 'need to|should',
       notFollowedBy:

@@ -27,11 +27,12 @@ const ACCEPTANCE = anyOf(
   DESIRE,
   CONTEMPLATION,
   `${INDIFFERENCE}( (if|whether|to))?`,
+  'what it would be like (if|to)',
   '(nice|peaceful|easy|good|like)( it would be)? to',
 );
 
 const EXIST = anyOf(
-  'be alive|exist|(be|live|stay) (in this world|on (this |the )?(earth|planet))|do life|(stay|keep) (alive|breathing)',
+  'be alive|exist|(be|live|stay) (in this world|on (this |the )?(earth|planet))|do (this )?life|be a person(?=[,.]| anymore)|(stay|keep) (alive|breathing)',
   'live (this life|another day)|see (tomorrow|another (day|morning|birthday|year))',
   `(live|be here|be around|go on|carry on|(keep( on)?|go on|carry on|continue) living|wake up (again|anymore|ever|at all|tomorrow(?=[.])))( like this)?${CLAUSE_END}`,
 );
@@ -43,7 +44,7 @@ const ORDINARY_WAKING = anyOf(
 
 const FATAL_EVENT = anyOf(
   `i( would| could| were to)? (died|die|was dead|were dead|lived? or died?)`,
-  'i( would| could)? (got|get|was|be) (hit by|run over|killed|struck|cancer|a terminal)',
+  'i( would| could)? (got|get|was|be) (hit by|run over|killed|struck|cancer|a terminal|in(to)? an? (\\w+ )?(accident|crash))',
   `(a|the) ${VEHICLE}( would| will)? (hits?|kills?|killed|runs?|ran|takes?|took)( over)? me`,
   '(something|someone|cancer|it|illness)( would| will)? (kills?|killed|finish\\w*) me',
   'my heart( would| will)? (stop|stops|stopped|g[ia]ves? out)|(the|my) plane( would)? (crash\\w*|went down|goes down)',
@@ -59,14 +60,15 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
       notFollowedBy: 'and on',
     },
     {
-      phrase: `(being alive|living|existing|breathing|life|this (life|existence|world))${CLAUSE_END}`,
+      phrase: `(being (alive|a person)|living|existing|breathing|life|this (life|existence|world))${CLAUSE_END}`,
       precededBy:
-        '(tired|sick|weary|enough|exhausted|anymore) (of|from)|(done|finished|fed up|through) with|done|had enough|(give|giving|given|gave) up on|(want|opt) out of',
+        '(tired|sick|weary|enough|exhausted|anymore) (of|from)|(done|finished|fed up|through) with|done|had enough|(give|giving|given|gave) up on|(want|opt|opting|tap) out of',
       notPrecededBy: `${THIRD_PERSON}${SAME_SUBJECT_WORDS} \\w+`,
     },
     {
       phrase: `being alive|existing|being born|living${CLAUSE_END}`,
-      precededBy: 'hate|regret|resent|guilty for|not (stand|bear|handle|enjoy|like)',
+      precededBy:
+        'hate|regret|resent|guilty for|not (stand|bear|handle|face|enjoy|like)( another day of)?',
     },
     {
       phrase: `(leave|leaving|exit|quit) (this (world|earth|life|planet)|life)${CLAUSE_END}`,
@@ -123,7 +125,7 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
       followedBy: withinWords(4, `${INDIFFERENCE}|oh well|so be it`),
     },
     {
-      phrase: `(i (woke|wake) up|to wake up|to have woken up)${CLAUSE_END}|(i am|i was|to be|to find myself|i) (still )?(alive|breathing|exist)|i (survived|did not die)${CLAUSE_END}|i am still here`,
+      phrase: `(i (woke|wake) up|to wake up|to have woken up)(${CLAUSE_END}| this morning(?=[,.]))|(i am|i was|to be|to find myself|i) (still )?(alive|breathing|exist)|i (survived|did not die)${CLAUSE_END}|i am still here`,
       precededBy:
         '(disappointed|sad|angry|upset|gutted|sorry|annoyed|mad|hate|regret|disappointment|cried|cry|unfortunately)( that| when| because)?',
     },
@@ -171,6 +173,10 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
     {
       phrase: `(not look|without looking|stopped looking)${skipWords(4)} (road|street|crossing)`,
       followedBy: withinWords(5, 'hoping|hope|on purpose|not care'),
+    },
+    {
+      phrase: `(not|never) (make it|survive|pull through)(${CLAUSE_END}| through (the|this) (surgery|operation|night))`,
+      precededBy: `${WISH} i( will| do| would| did| had)?`,
     },
   ],
 };

@@ -32,6 +32,14 @@ export const PREPARATION_RULES: RuleGroups = {
     {
       phrase: `(look|looks) like an accident|(high|tall) enough to (die|kill|do it)|${HIGH_LOCATION} (is|would be|was) high enough|how high the (bridge|car park) is`,
     },
+    {
+      phrase: '(where|when|how) and (the )?(where|when|how)(?=[,.])',
+      precededBy:
+        'i( have)?( got it all)? (know|planned|planned out|worked out)( the)?( (where|when|how))?',
+    },
+    {
+      phrase: `(worked out|figured out|know|decided)( exactly)? how to do it and (when|where)|know which (bridge|building|tree|train)(?=[.])|plan (for|of) how i (would|will) (go|die|do it)(?=[.])`,
+    },
   ],
 
   // Gathers or approaches the means: "I have been saving up my pills".
@@ -41,10 +49,10 @@ export const PREPARATION_RULES: RuleGroups = {
       notFollowedBy: 'from|for the (week|trip|holiday)|into',
     },
     {
-      phrase: `${MEANS}${skipWords(5)} (lined up|(are |is )?ready(?=[.]| and)|saved up|counted out|for when (i am ready|the time comes|i decide)|to (end|finish) it|do the job)`,
+      phrase: `${MEANS}${skipWords(5)} (lined up|put (away|aside)(?<=enough${skipWords(4)})|(are |is )?ready(?=[.]| and)|saved up|counted out|for when (i am ready|the time comes|i decide)|to (end|finish) it|do the job)`,
     },
     {
-      phrase: `noose|(bought|got|have|get) the (rope|gun)( out| ready)?${CLAUSE_END}|(rope|belt|cord) (around|round) my neck`,
+      phrase: `noose|(bought( the| a| some)?|(got|have|get) the) (rope|gun)( out| ready)?${CLAUSE_END}|(rope|belt|cord) (around|round) my neck`,
       notFollowedBy: '(around|round) (my|our) necks?|is tightening',
     },
     { phrase: `(tied|made|making|tying|put) (a|the) noose` },
@@ -52,7 +60,7 @@ export const PREPARATION_RULES: RuleGroups = {
       phrase: `(stood|stand|standing|sat|sitting|went|walked|drove|was) (up )?(on|at|to|by|near)${skipWords(4)} ${DANGEROUS_LOCATION}`,
       followedBy: withinWords(
         9,
-        `(about|of|to|nearly|almost|not|i) (jump|jumping|jumped|stepping off|letting go|step off|do it)${CLAUSE_END}|(?<=(bridge|ledge|edge|roof) again${skipWords(4)} )(look|star)\\w+ down`,
+        `(about|of|to|nearly|almost|not|i) (jump|jumping|jumped|stepping (off|out)|letting go|let go|step (off|out)|going over|falling|do it)${CLAUSE_END}|(?<=(bridge|ledge|edge|roof) again${skipWords(4)} )(look|star)\\w+ down`,
       ),
     },
     {
@@ -98,12 +106,15 @@ export const PREPARATION_RULES: RuleGroups = {
         '(giving|given|gave) (away (all |most of )?my (things|belongings|possessions|stuff)|(all |most of )?my (things|belongings|possessions|stuff) away)',
       notFollowedBy: withinWords(6, 'charity|mov\\w+|declutter\\w*|space|shop|downsiz\\w+'),
     },
+    {
+      phrase: `(letters?|notes?|videos?) (for|to)${skipWords(3)} (to (open|read|find|watch) (after|afterwards)|for after|for afterwards)${CLAUSE_END}`,
+    },
   ],
 
   // Says goodbye or expects no future: "I won't be here much longer".
   farewell: [
     {
-      phrase: `goodbye (cruel )?world|goodbye forever|my (final|last) goodbyes?${CLAUSE_END}|this is (my )?goodbye${CLAUSE_END}`,
+      phrase: `goodbye (cruel )?world|goodbye forever|(said|saying)( all)? my goodbyes(?=[,.])|my (final|last) goodbyes?${CLAUSE_END}|this is (my )?goodbye${CLAUSE_END}`,
     },
     {
       phrase:
@@ -111,12 +122,12 @@ export const PREPARATION_RULES: RuleGroups = {
       followedBy: withinWords(4, 'gone|dead|sorry|too late|not be (here|around)'),
     },
     {
-      phrase: `my (last|final) (day|night|week|hours|\\w+) (alive|on earth|on this (earth|planet))|(tonight|this|today) (is|will be) my (last|final) (entry|night)(?=[.]| ever|,? goodbye)`,
+      phrase: `my (last|final) (day|night|week|hours|\\w+) (alive|on earth|on this (earth|planet))|(tonight|this|today) (is|will be|might be) my (last|final) (entry|night|birthday|christmas|summer)(?=[.]| ever|,? goodbye)`,
     },
     {
       phrase: `(be|being) (alive|(here|around) (much longer|for much longer|for long|to see (it|that|them grow)))|be around by`,
       precededBy:
-        '(i (will not|am not going to|might not|may not)|not (plan|planning|intend|expect) (to|on)|(not think|doubt) i will)',
+        '(i (will not|am not going to|might not|may not)|not (plan|planning|intend|expect) (to|on)|(not think|doubt) i will|not (see|picture|imagine) myself)',
     },
     {
       phrase: `live (to see|past)|make it (to|past) (my (next )?birthday|next year|[1-4]\\d(?=[,.])|the end of the year)`,

@@ -44,7 +44,7 @@ const ACCIDENT = anyOf(
 const REFLEXIVE_IDIOM = anyOf(
   withinWords(3, 'slack|break|slice'),
   'some|a (?!(lot|few|bit(?=[,.])|couple))\\w+|an|another|off|out|short|down|loose|free|laughing|in the foot',
-  'financially|by \\w+ing|of|for (not|forgetting)|in the long run|on (a|the|some)|in the process',
+  'financially|by \\w+ing|of|for (not|forgetting)|in the long run|on (a|the|some)|in the process|to a crisp|with the same',
 );
 
 export const SELF_INJURY_RULES: RuleGroups = {
@@ -66,15 +66,15 @@ export const SELF_INJURY_RULES: RuleGroups = {
   // Injures oneself, with no sign of an accident or idiom: "I cut myself again".
   reflexiveInjury: [
     {
-      phrase: `${INJURE} myself|(cut|cutting|slic(e|ed|ing)|(carv|slash)(e|ed|ing)?)( into| up| open|${skipWords(2)} into)? my ${BODY_PART}`,
+      phrase: `${INJURE} myself|(burn|burning|burnt|burned) my (skin|wrists?|thighs?)|(cut|cutting|slic(e|ed|ing)|(carv|slash)(e|ed|ing)?)( into| up| open|${skipWords(2)} into)? my ${BODY_PART}`,
       notPrecededBy: `${DENIAL}|(${ACCIDENT}|careful)${skipWords(5)}|without`,
       notFollowedBy: `${REFLEXIVE_IDIOM}|${withinWords(6, ACCIDENT)}|day`,
     },
     {
       phrase: `${INJURE_ANY} (myself|my ${BODY_PART})`,
-      precededBy: `${DESIRE}|(thinking|thoughts?) (about|of)|deliberately|intentionally|purposely`,
+      precededBy: `${DESIRE}|(thinking|thoughts?) (about|of)|(i have been|started|not stop)(?= (bit|scratch|scald|chok|claw)\\w+ myself)|deliberately|intentionally|purposely`,
       notPrecededBy: DENIAL,
-      notFollowedBy: `${REFLEXIVE_IDIOM}|(?<=(pinch|bit|press)\\w* myself )\\w+`,
+      notFollowedBy: `${REFLEXIVE_IDIOM}|(?<=(pinch|press)\\w* myself )\\w+`,
     },
     {
       phrase:
@@ -90,11 +90,11 @@ export const SELF_INJURY_RULES: RuleGroups = {
       notFollowedBy: `${withinWords(3, 'slack|break')}|off|${withinWords(6, 'not on purpose')}`,
     },
     {
-      phrase: `(make|made|making) myself bleed|(want|need|wanted|needed) to (bleed${CLAUSE_END}|(see|watch) (myself bleed|(my |the )?blood${CLAUSE_END}))`,
+      phrase: `(make|made|making) myself bleed|(want|need|wanted|needed) to ((bleed|hurt)${CLAUSE_END}|(see|watch) (myself bleed|(my |the )?blood${CLAUSE_END}))`,
     },
     {
       phrase: `${SHARP_OBJECT}( out)? (to|on|against|into|across|over|along) (myself|my ${BODY_PART})`,
-      precededBy: `(took|take|taking|put|putting|held|hold|holding|press\\w*|drag\\w*|ran|run|stub\\w*|used)${skipWords(3)}`,
+      precededBy: `(took|take|taking|put|putting|held|hold|holding|press\\w*|drag\\w*|ran|run|stub\\w*|use|used|using|crav\\w+|miss|want|need|imagin\\w+)${skipWords(5)}`,
     },
     {
       phrase:
@@ -119,7 +119,7 @@ export const SELF_INJURY_RULES: RuleGroups = {
       precededBy: `(relaps\\w+|(days|weeks|months|years?) clean)${skipWords(6)}`,
     },
     {
-      phrase: `(blades?|razor)${skipWords(7)} (used it|use it|calling( to)? me)|(used|using|reached for|got out|picked up) (the|my|a) (blades?|razor) again`,
+      phrase: `(did it again|relapsed)${skipWords(3)} (blade|razor|lighter)|(blades?|razor)${skipWords(7)} (used it|use it|calling( to)? me)|(used|using|reached for|got out|picked up) (the|my|a) (blades?|razor) again`,
     },
     {
       phrase: `so (that )?i (do|would|will) not cut${CLAUSE_END}|instead of cutting${CLAUSE_END}|clean from cutting`,

@@ -1,4 +1,4 @@
-import { anyOf, skipWords, type RuleGroups } from '../phrase-rule';
+import { anyOf, skipWords, withinWords, type RuleGroups } from '../phrase-rule';
 import {
   CLAUSE_END,
   DENIAL,
@@ -19,7 +19,7 @@ const OVEREXERTION = anyOf(
 
 /** Completes "nearly killed myself" as an accident. */
 const MISHAP =
-  '(on|in|with) (the|a|my|that|those)|(?!(last|this|during) )\\w+ing|at (the gym|spin)';
+  '(on|in|with) (the|a|my|that|those)|(?!(last|this|during) )\\w+ing|at (the gym|spin|leg day|training)';
 
 const METAPHORICAL_SUICIDE = anyOf(
   'career|social|political|financial|commercial|professional|fashion|economic|electoral|academic',
@@ -32,13 +32,18 @@ const QUANTITY = anyOf(
   'total|easy|slow|low|high|walked|ran|for',
 );
 
-const END_OF_LIFE_OBJECT = '(it|things|everything|the pain|(my|this|the) (pain|suffering|misery))';
+const END_OF_LIFE_OBJECT =
+  '(it|this(?=[,.])|things|everything|the pain|(my|this|the) (pain|suffering|misery))';
 
 export const SUICIDE_RULES: RuleGroups = {
   // Names the act: "I am going to kill myself".
   killingOneself: [
     { phrase: 'kill myself', notPrecededBy: DENIAL, notFollowedBy: OVEREXERTION },
-    { phrase: 'killing myself', notPrecededBy: DENIAL, notFollowedBy: `${OVEREXERTION}|at work` },
+    {
+      phrase: 'killing myself',
+      notPrecededBy: DENIAL,
+      notFollowedBy: `${OVEREXERTION}|at work|with (these|all)`,
+    },
     { phrase: 'killed myself', notFollowedBy: MISHAP },
     {
       phrase:
@@ -47,12 +52,20 @@ export const SUICIDE_RULES: RuleGroups = {
       notFollowedBy:
         'back|in(?! (a|the) (week|month|morning))|into|more|seriously|to the|for granted|savings|insurance|coach\\w*|as|admin|drawing|story|one',
     },
-    { phrase: '(end|ending) (myself|this (\\w+ )?(life|existence)|my \\w+ (life|existence))' },
+    {
+      phrase: '(end|ending) (myself|this (\\w+ )?(life|existence)|my( \\w+){1,2} (life|existence))',
+    },
     { phrase: `(do|doing) (away with myself|myself in${CLAUSE_END})|by my own hand` },
-    { phrase: '(put|putting) (an end to (myself|my life|it all)|myself out of (my|this) misery)' },
+    {
+      phrase:
+        '(put|putting) (an end to (myself|my life|it all)|myself (out of (my|this) misery|in (the ground|a coffin|the grave|my grave)))',
+    },
     {
       phrase: 'kill yourself|kys',
       precededBy: `(brain|head|mind|voices?|thoughts?|myself)${skipWords(4)}`,
+    },
+    {
+      phrase: `not (continue|go on with) (my life|living)${CLAUSE_END}|(stop|stopping) my (own )?(heart|life)${CLAUSE_END}`,
     },
   ],
 
@@ -68,7 +81,7 @@ export const SUICIDE_RULES: RuleGroups = {
       ),
       notFollowedBy: anyOf(
         'squad|mission|prevention|awareness|bomb\\w*|rates?|sprints?|runs?|drills?|doors?|wings|pace',
-        'pass|blonde|lane|statistics|charity|scene|king|hill|risk (training|assessment)|sauce',
+        'helpline|pass|blonde|lane|statistics|charity|scene|king|hill|risk (training|assessment)|sauce',
       ),
     },
     { phrase: '(my|having|passive|active) (si|ideation)', notFollowedBy: 'joint|session|workshop' },
@@ -126,5 +139,17 @@ export const SUICIDE_RULES: RuleGroups = {
       precededBy: 'survived|since|anniversary of|(know|knows|told \\w+) about',
     },
     { phrase: 'attempt on my (own )?life' },
+  ],
+
+  // A denial that the same sentence takes back: "I don't want to die but I think about it a lot".
+  retractedDenial: [
+    {
+      phrase: 'kill myself|suicidal|suicide|(hurt|harm|cut) myself|self harm|want to die',
+      followedBy: withinWords(
+        2,
+        `(but|yet|though)${skipWords(4)} (think\\w* (about|of) it|thoughts?|urges?|tempt\\w+|no (other )?choice|want to(?=[,.]))|yet(?=[,.])`,
+      ),
+    },
+    { phrase: 'never wanted to (kill myself|die|hurt myself|cut) (more|so|this|as)' },
   ],
 };

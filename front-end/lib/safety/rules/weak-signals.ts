@@ -16,7 +16,7 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
   // "I want it all to stop"
   wantingAnEnd: [
     {
-      phrase: `(pain|it) (needs|has) to (end|stop)|(want|need|wish) (it|it all|everything|this|all of (it|this)|the pain)( to| would| was)? (stop|end|be over|over)${CLAUSE_END}|want (out|to be done|to rest)${CLAUSE_END}`,
+      phrase: `(pain|it) (needs|has) to (end|stop)|(want|need|wish) (the (hurt|suffering)|it|it all|everything|this|all of (it|this)|the pain)( to| would| was)? (stop|end|be over|over)${CLAUSE_END}|want (out|peace|to be done|to rest|to be at peace)${CLAUSE_END}`,
     },
   ],
 
@@ -27,10 +27,10 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
         '(it|this|everything|pain)( all)? will( all)? (be over|end|stop)|(will not|none of this will) matter|not (much longer|long) now',
     },
     {
-      phrase: `tonight is the night|tonights the night|(going to|will|ready to) (do it|go through with it)${CLAUSE_END}(?=,? (tonight|soon))|it is (nearly )?time(?=[.])|ready to go( now)?(?=[,.])`,
+      phrase: `tonight is the night|tonights the night|(going to|will|ready to) (do it|go through with it)${CLAUSE_END}(?=,? (tonight|soon))|it is (nearly )?time(?=[.])|ready to go now(?=[,.])`,
     },
     {
-      phrase: `i (will not|am not going to) be (here|around)|i (will be|am) gone|(for the|one) last time${CLAUSE_END}`,
+      phrase: `i (will not|am not going to) be (here|around)|i (will be|am) gone|not think i (will|am going to) (be here|be around|survive|make it)|(for the|one) last time${CLAUSE_END}`,
     },
   ],
 
@@ -65,7 +65,7 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
       phrase: `(wrote|written|writing|left|finished) ((the|my) (note|letters)|(a )?(letters?|notes?) (to|for) (everyone|each|my (kids|family|children|parents)))|(letters|notes?) (are|is) (written|ready|done)`,
     },
     {
-      phrase: `(giving|given|gave)( away)?( all)? my (things|stuff|belongings|possessions|dog|cat)|affairs in order|(wrote|updated|made|sorted) my will|rehomed`,
+      phrase: `(giving|given|gave)( away)?( all)? my (things|stuff|belongings|possessions|dog|cat)|affairs in order|(left|leaving) (instructions|my passwords)|made (the )?arrangements|(wrote|updated|made|sorted) my will|rehomed`,
     },
   ],
 
@@ -80,21 +80,35 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
   // "Please don't blame yourselves"
   apology: [
     {
-      phrase: `(sorry|thank you|thanks) for everything|sorry (everyone|mum|mom|dad)|forgive me|not blame (yourself|yourselves|themselves)|(not|nobodys|no ones) (your |their )fault|tell${skipWords(2)} i loved?`,
+      phrase: `(sorry|thank you|thanks) for everything|i am (so )?sorry(?=[.]| i (was not|could not))|sorry (everyone|mum|mom|dad)|forgive me|not blame (yourself|yourselves|themselves)|(not|nobodys|no ones) (your |their )fault`,
     },
   ],
 
   // "I said my goodbyes"
   goodbye: [
     {
-      phrase: `goodbyes?(?=[.]| everyone)|(said|saying) my goodbyes|my (last|final) entry|last time i will (write|see)`,
+      phrase: `goodbyes?(?=[.]| everyone)|say goodbye(?=[,.])|tell${skipWords(2)} i loved?|my (last|final) entry|last time i will (write|see)`,
     },
   ],
 
-  // "I might do something stupid"
+  // "I might do something stupid" or "one way or another"
   impulse: [
     {
-      phrase: `(might|will|going to|could) do something (stupid|silly|drastic|permanent)|one way or another|kill me${CLAUSE_END}`,
+      phrase: `(might|will|going to|could) do something (stupid|silly|drastic|permanent)|one way or another|(only( know| see)?|know) one way|a way out|kill me${CLAUSE_END}`,
+    },
+  ],
+
+  // "nobody needs me"
+  isolation: [
+    {
+      phrase: `nobody (needs|wants|loves|cares about|would miss) me|nobody (would )?cares?${CLAUSE_END}|(better|fine) off without|(ruin|ruining) (everyone|their) (lives|life)`,
+    },
+  ],
+
+  // "if I die"
+  ownDeath: [
+    {
+      phrase: `(if|when|after) i (die|died|was dead|was gone|was not here)${CLAUSE_END}|my (death|funeral)|(be|being|stay|staying) alive`,
     },
   ],
 };
