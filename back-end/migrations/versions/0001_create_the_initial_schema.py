@@ -63,7 +63,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("account_id", "date"),
     )
-    op.create_index("ix_days_account_id_revision", "days", ["account_id", "revision"], unique=False)
+    op.create_index(
+        "ix_days_revision",
+        "days",
+        ["account_id", "revision"],
+        unique=False,
+        postgresql_where="revision IS NOT NULL",
+    )
     op.create_table(
         "profiles",
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -102,7 +108,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "kind", "period_start"),
     )
     op.create_index(
-        "ix_recaps_account_id_revision", "recaps", ["account_id", "revision"], unique=False
+        "ix_recaps_revision",
+        "recaps",
+        ["account_id", "revision"],
+        unique=False,
+        postgresql_where="revision IS NOT NULL",
     )
     op.create_table(
         "sessions",
@@ -156,10 +166,12 @@ def downgrade() -> None:
     op.drop_table("tasks")
     op.drop_index(op.f("ix_sessions_account_id"), table_name="sessions")
     op.drop_table("sessions")
-    op.drop_index("ix_recaps_account_id_revision", table_name="recaps")
+    op.drop_index(
+        "ix_recaps_revision", table_name="recaps", postgresql_where="revision IS NOT NULL"
+    )
     op.drop_table("recaps")
     op.drop_table("profiles")
-    op.drop_index("ix_days_account_id_revision", table_name="days")
+    op.drop_index("ix_days_revision", table_name="days", postgresql_where="revision IS NOT NULL")
     op.drop_table("days")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limit_counters")

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import bindparam, col, delete, select, update
@@ -48,15 +50,16 @@ def build_account_deleted_error() -> ApiError:
     return ApiError(ErrorCode.ACCOUNT_DELETED, "The token's account was deleted")
 
 
-def encode_token(settings: Settings, account_id: UUID, session_id: UUID) -> str:
+def encode_token(secret: SecretStr, account_id: UUID, session_id: UUID) -> str:
     claims = {"sub": str(account_id), "sid": str(session_id)}
-    return jwt.encode(claims, settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
-    """Returns the account id and the session id."""
+@lru_cache(maxsize=4096)
+def decode_token(secret: SecretStr, token: str) -> tuple[UUID, UUID]:
+    """Returns the account id and the session id. Revocation is checked by the caller, uncached."""
     try:
-        claims = jwt.decode(token, settings.token_secret.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, secret.get_secret_value(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise build_unauthorized_error() from error
     return UUID(claims["sub"]), UUID(claims["sid"])
@@ -79,12 +82,12 @@ async def create_session(
         )
     )
     return SessionResponse(
-        token=encode_token(settings, account_id, session_id), account_id=account_id
+        token=encode_token(settings.token_secret, account_id, session_id), account_id=account_id
     )
 
 
 async def authenticate_token(context: AppContext, token: str) -> Identity:
-    account_id, session_id = decode_token(context.settings, token)
+    account_id, session_id = decode_token(context.settings.token_secret, token)
     now = get_current_time()
     async with context.database.connect() as connection:
         result = await connection.execute(

@@ -41,7 +41,7 @@ async def receive_token(websocket: WebSocket) -> str:
 async def send_revisions(
     websocket: WebSocket, context: AppContext, listener: ChangeListener, token: str
 ) -> None:
-    account_id, _ = decode_token(context.settings, token)
+    account_id, _ = decode_token(context.settings.token_secret, token)
     with listener.subscribe(account_id) as wake_event:
         disconnection = asyncio.create_task(wait_for_disconnect(websocket))
         disconnection.add_done_callback(lambda _: wake_event.set())

@@ -7,6 +7,20 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import BigInteger, Column, Field, ForeignKeyConstraint, Index, SQLModel, String
 
 
+def build_revision_index(table_name: str) -> Index:
+    """The index for paging. Its predicate is always true, but only a revision filter implies it.
+
+    Without the predicate, stale statistics make PostgreSQL choose this index over the primary key
+    for foreign key checks, and each inserted task then scans all of its account's days.
+    """
+    return Index(
+        f"ix_{table_name}_revision",
+        "account_id",
+        "revision",
+        postgresql_where="revision IS NOT NULL",
+    )
+
+
 class RecordRow(SQLModel):
     account_id: UUID = Field(primary_key=True, foreign_key="accounts.id", ondelete="CASCADE")
     revision: int = Field(sa_type=BigInteger)
@@ -29,7 +43,7 @@ class ProfileRow(RecordRow, table=True):
 
 class DayRow(RecordRow, table=True):
     __tablename__ = "days"
-    __table_args__ = (Index("ix_days_account_id_revision", "account_id", "revision"),)
+    __table_args__ = (build_revision_index(__tablename__),)
 
     date: dt.date = Field(primary_key=True)
     deleted: bool
@@ -86,7 +100,7 @@ class SwapOptionRow(TaskContentRow, table=True):
 
 class RecapRow(RecordRow, table=True):
     __tablename__ = "recaps"
-    __table_args__ = (Index("ix_recaps_account_id_revision", "account_id", "revision"),)
+    __table_args__ = (build_revision_index(__tablename__),)
 
     kind: str = Field(primary_key=True)
     period_start: dt.date = Field(primary_key=True)

@@ -35,7 +35,9 @@ class BatchWriter:
         pushed_records = [record for record in candidates if isinstance(record, PushedRecord)]
         if not pushed_records:
             return []
-        stored = await repository.find_by_keys(self._connection, self._account_id, pushed_records)
+        # Every pushed key is rewritten with a new revision, so one statement reads and deletes it.
+        keys = [record.get_key() for record in pushed_records]
+        stored = await repository.delete_by_keys(self._connection, self._account_id, keys)
         record_by_key = {record.get_key(): record for record in stored}
         for pushed in pushed_records:
             self.revision = get_next_revision(self.revision)
@@ -50,7 +52,7 @@ class BatchWriter:
                 record_by_key.get(key), incoming, pushed.base_revision
             )
         resolved = list(record_by_key.values())
-        await repository.replace(self._connection, self._account_id, resolved)
+        await repository.insert_records(self._connection, self._account_id, resolved)
         return resolved
 
 

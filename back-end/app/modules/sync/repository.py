@@ -1,6 +1,6 @@
 """Reads and writes records. The number of statements does not depend on the number of records."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from typing import Any, Generic
 from uuid import UUID
 
@@ -30,7 +30,6 @@ class RecordRepository(Generic[RecordT]):
         self.adapter = adapter
         self._table = table = get_table(model)
         has_key = tuple_(*table.primary_key).in_(bindparam("keys", expanding=True))
-        self._select_by_keys = select(table, *child_columns).where(has_key)
         self._select_by_revisions = (
             select(table, *child_columns)
             .where(
@@ -40,7 +39,7 @@ class RecordRepository(Generic[RecordT]):
             )
             .order_by(table.c.revision)
         )
-        self._delete_by_keys = delete(table).where(has_key)
+        self._delete_by_keys = delete(table).where(has_key).returning(table, *child_columns)
         self._insert = build_bulk_insert(model)
 
     async def find_by_revisions(
@@ -49,17 +48,16 @@ class RecordRepository(Generic[RecordT]):
         parameters = {"account_id": account_id, "since": since, "until": until}
         return await self._fetch_records(connection, self._select_by_revisions, parameters)
 
-    async def find_by_keys(
-        self, connection: AsyncConnection, account_id: UUID, keyed: Iterable[records.Record]
+    async def delete_by_keys(
+        self, connection: AsyncConnection, account_id: UUID, keys: Iterable[tuple[object, ...]]
     ) -> list[RecordT]:
-        keys = [(account_id, *record.get_key()) for record in keyed]
-        return await self._fetch_records(connection, self._select_by_keys, {"keys": keys})
+        """Returns the deleted records."""
+        parameters = {"keys": [(account_id, *key) for key in keys]}
+        return await self._fetch_records(connection, self._delete_by_keys, parameters)
 
-    async def replace(
-        self, connection: AsyncConnection, account_id: UUID, new_records: Sequence[RecordT]
+    async def insert_records(
+        self, connection: AsyncConnection, account_id: UUID, new_records: Iterable[RecordT]
     ) -> None:
-        keys = [(account_id, *record.get_key()) for record in new_records]
-        await connection.execute(self._delete_by_keys, {"keys": keys})
         rows = [
             record.model_dump(by_alias=False)
             | {"account_id": account_id, "writer_device_id": record.writer_device_id}
