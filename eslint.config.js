@@ -67,6 +67,16 @@ module.exports = defineConfig([
     rules: { 'import/namespace': 'off' },
   },
   {
+    // React Navigation types its routes by declaration merging into an empty interface.
+    files: ['front-end/types/navigation.ts'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
+  {
     files: ['front-end/**'],
     ignores: TEST_FILES,
     rules: {
