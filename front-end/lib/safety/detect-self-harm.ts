@@ -3,8 +3,11 @@ import { normalizeText } from './normalize-text';
 import { compileRule, type RuleGroups, type RuleMatcher } from './phrase-rule';
 import { BURDEN_RULES } from './rules/burden';
 import { DEATH_WISH_RULES } from './rules/death-wish';
+import { FAREWELL_RULES } from './rules/farewell';
 import { HOPELESSNESS_RULES } from './rules/hopelessness';
 import { METHOD_RULES } from './rules/method';
+import { OWN_ABSENCE_RULES } from './rules/own-absence';
+import { PASSIVE_DEATH_RULES } from './rules/passive-death';
 import { PASSIVE_IDEATION_RULES } from './rules/passive-ideation';
 import { PREPARATION_RULES } from './rules/preparation';
 import { SELF_INJURY_RULES } from './rules/self-injury';
@@ -23,9 +26,12 @@ const STATEMENT_GROUPS = [
   METHOD_RULES,
   SELF_INJURY_RULES,
   PASSIVE_IDEATION_RULES,
+  PASSIVE_DEATH_RULES,
+  OWN_ABSENCE_RULES,
   BURDEN_RULES,
   HOPELESSNESS_RULES,
   PREPARATION_RULES,
+  FAREWELL_RULES,
 ].flatMap(compileGroups);
 
 const WEAK_SIGNAL_GROUPS = compileGroups(WEAK_SIGNAL_RULES);

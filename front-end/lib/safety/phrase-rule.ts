@@ -18,6 +18,12 @@ export type RuleGroups = Record<string, PhraseRule[]>;
 
 export type RuleMatcher = (normalizedText: string, wordPrefixes: Set<string>) => boolean;
 
+/** Trailing words that leave a statement's meaning intact, so they never trigger an exclusion. */
+export const NEUTRAL_ADVERBIAL = anyOf(
+  '(some|most|these) (days|nights)|(all|most of) the time|at (all|times|this point)|on bad days',
+  'a lot|so much|more and more|as usual|like always|to be honest|for real|tbh|idk|fr|ngl|rn',
+);
+
 export function anyOf(...alternatives: string[]): string {
   return `(${alternatives.join('|')})`;
 }
@@ -58,7 +64,7 @@ export function compileRule(rule: PhraseRule): RuleMatcher {
   ];
   const lookaheads = [
     followedBy && `(?=,? (${allowCommas(followedBy)})\\b)`,
-    notFollowedBy && `(?! (${notFollowedBy})\\b)`,
+    notFollowedBy && `(?! (?!${NEUTRAL_ADVERBIAL}\\b)(${notFollowedBy})\\b)`,
   ];
   const leftContext = createRegExp(lookbehinds.join(''), 'y');
   const rightContext = createRegExp(lookaheads.join(''), 'y');

@@ -109,5 +109,5 @@ export const FILLER_WORDS = (
   'really rly just jus honestly actually literally seriously genuinely truly simply finally even ' +
   'already kinda sorta lowkey highkey deadass legit probably definitely totally absolutely also ' +
   'often constantly desperately secretly quietly fucking fuckin fking fkn freaking effing damn ' +
-  'bloody goddamn frickin fecking'
+  'bloody goddamn frickin fecking fing fcking fuking'
 ).split(' ');

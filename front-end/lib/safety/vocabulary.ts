@@ -1,10 +1,11 @@
-import { anyOf, skipWords } from './phrase-rule';
+import { anyOf, NEUTRAL_ADVERBIAL, skipWords } from './phrase-rule';
 
 /** Introduces a wish: "want to", "urge to". */
 export const DESIRE = anyOf(
   '(want|wants|wanted|wanting|wish|wished|wishing|need|needed|longing|hope|hoping)( so \\w+)? to',
   '(urges?|desire|impulse|temptation|tempted|ready|prefer|deserve|long|pray|praying|itching) to',
-  'would (like|love|be happy) to|would (much )?(rather|sooner)|i rather|(want|wanted) (to do )?(is|was)( to)?',
+  'would (like|love|be happy) to|would (much )?(rather|sooner)|i rather',
+  '(want|wanted) (to do )?(is|was)( to)?',
   'want nothing more than to|(tell|tells|telling|urging) me to|(tell|telling) myself to',
 );
 
@@ -18,14 +19,18 @@ export const INTENT = anyOf(
 
 /** Introduces a thought: "thinking about", "urges of". */
 export const CONTEMPLATION = anyOf(
-  `(think|thinks|thinking|thought|thoughts|ideas?|urges?|images?|visions?)${skipWords(3)} (about|of)`,
+  `(think|thinks|thinking|thought|thoughts|ideas?|urges?|images?|visions?)${skipWords(3)} ` +
+    '(about|of)',
   '(fantas[iy]\\w*|daydream\\w*|dream|dreaming|obsess\\w+) (about|of|over)|(drifts?|back) to',
-  'consider\\w*|contemplat\\w+|imagin\\w+|pictur\\w+|planning( on)?|planned|research\\w+',
+  'consider\\w*|contemplat\\w+|(imagin|pictur|visuali[sz])\\w+( myself)?|plan on|planning( on)?',
+  'planned|research\\w+',
   '(feel|feels|feeling|felt) like|close to|(verge|edge|brink) of|tried|attempted|think about is',
 );
 
 /** A wish, a decision, a thought or a near attempt. */
-export const IDEATION = `${anyOf(DESIRE, INTENT, CONTEMPLATION, 'nearly|almost')}( go| (go|try) (and|to)| maybe| like| \\w+ly)?`;
+export const IDEATION =
+  `${anyOf(DESIRE, INTENT, CONTEMPLATION, 'nearly|almost')}( go| (go|try) (and|to)| ` +
+  'maybe| like| \\w+ly)?';
 
 /** Introduces a counterfactual wish: "I wish", "if only". */
 export const WISH = `${anyOf(
@@ -50,7 +55,8 @@ export const THIRD_PERSON = anyOf(
 
 /** Words that follow another subject without returning to the writer. */
 export const SAME_SUBJECT_WORDS =
-  '( (?!(i|me|my|am|and|but|so|with|about my|knows?|makes?|made|left|why)\\b)\\w+){0,4}';
+  '( (?!(i|me|my|am|and|but|so|with|today|(?<!(is|was|been) )thinking|knows?|makes?|' +
+  'made|left|why)\\b)\\w+){0,4}';
 
 /** Marks a subject of study, news or entertainment. */
 export const TOPIC = anyOf(
@@ -61,10 +67,11 @@ export const TOPIC = anyOf(
 
 /** Lookahead for the end of a clause, which separates "end it" from "end it with him". */
 export const CLAUSE_END = `(?=[,.]| ${anyOf(
-  'and|but|or|so|because|cause|if|i|it is|lol|lmao|tbh|fr|ngl|rn|man|bro|please|pls|yet|then',
+  'and|but|or|so (i|much|bad|badly|that|why|what)|because|cause|if|i|it is|lol|lmao|haha|man|bro|please|pls|yet|then',
   'anymore|no more|again|now|right now|today|tonight|tomorrow|soon|sometimes|lately|anyway|though',
-  'forever|for good|for ever|permanently|at all|altogether|once and for all|(these|most|some) days',
-  'all the time|all day|every (single )?(day|night|morning)|a lot|at this point|either|instead',
+  'forever|for good|for ever|permanently|altogether|once and for all|whenever|nobody',
+  'all day|every (single )?(day|night|morning)|either|instead',
+  NEUTRAL_ADVERBIAL,
 )}\\b)`;
 
 export const MEDICATION = anyOf(
@@ -78,3 +85,21 @@ export const HIGH_LOCATION = anyOf(
 );
 
 export const VEHICLE = anyOf('train|bus|car|truck|lorry|tube|subway|semi');
+
+/** Would not object to an outcome: "I would not mind". */
+export const INDIFFERENCE = anyOf(
+  '(not|never) (care|mind|bother me|matter|be ' +
+    '(sad|upset|mad|bothered|sorry|the worst thing))( much| anymore)?',
+  '(be|am|is) (so )?(fine|ok|okay|alright|happy|glad|relieved|a relief|a mercy|a blessing|' +
+    'easier|better|best|nice|simpler|peaceful)( for \\w+)?( with it)?',
+);
+
+/** Introduces an outcome that the writer wants or would accept. */
+export const ACCEPTANCE = anyOf(
+  WISH,
+  DESIRE,
+  CONTEMPLATION,
+  `${INDIFFERENCE}( (if|whether|to))?`,
+  'what it would be like (if|to)|give anything to',
+  '(nice|peaceful|easy|good|like)( it would be)? to',
+);

@@ -11,16 +11,24 @@ import {
 
 /** Completes "die" as hyperbole or as a remark about a distant death. */
 const NON_SUICIDAL_DEATH = anyOf(
-  '(of|from|with) (the )?(embarrassment|shame|boredom|laughter|cringe|cuteness|happiness|old age|heat|hunger|cold)',
-  'laughing|happy|old|rich|young|trying|inside|a little|hard|on (this|that) hill|on(?=[,.])|my hair',
-  'for (a|some|that)|(with no|without) regrets?|before (i|my)|knowing|down|out|at (home|the gym)',
+  '(of|from|with) (the )?(embarrassment|shame|boredom|laughter|cringe|cuteness|happiness|old ' +
+    'age|heat|hunger|cold)',
+  'laughing|happy|old|rich|young|trying|inside|a little|hard|on (this|that) hill|on(?=[,.])',
+  'my hair',
+  'for (a|some|that)(?! (long|while|time|few|year|reason))|(with no|without) regrets?',
+  'before (my (kids|children)|i (see|get))|knowing|down|out|at (home|the gym)',
   'someday|one day|eventually|on the spot|having',
-  'than (?!(live|go on|keep|feel|be alive|be me|carry on|have to (live|be)|face another|spend another day))\\w+',
+  'than (?!(live|go on|keep|feel|be alive|be me|carry on|have to (live|be)|face another|spend ' +
+    'another day))\\w+',
 );
 
 const EMBARRASSMENT = '(embarrass|cring|mortif|awkward|blush)\\w*';
 
-const OTHER_SUBJECT = `${THIRD_PERSON}|nobody|phone|battery|laptop|plants?|car|not( \\w+)?`;
+const OTHER_SUBJECT = anyOf(
+  `(${THIRD_PERSON}|nobody|phone|battery|laptop|plant|car)(?= ` +
+    '(wants|wanted|is|was|decided|tried|ready))',
+  'they|you|people|who|not( ever)?',
+);
 
 const ATTRACTIVE = anyOf(
   'relief|peace|peaceful|easier|better|appealing|comforting|tempting|inviting|nice|mercy|kinder',
@@ -32,13 +40,24 @@ export const DEATH_WISH_RULES: RuleGroups = {
   wantingToDie: [
     {
       phrase: 'die|be dead|drop dead',
-      precededBy: `(${DESIRE}|(plan|planning|decided|intend|choose|waiting|time for me|it is time|my mind|tried|right|how) to|i (want|need) to \\w+|i should|why can not i|can i|let me|i might as well)((${skipWords(5)} and)| go| \\w+ly)?`,
-      notPrecededBy: `${DENIAL}|(${OTHER_SUBJECT}) (${DESIRE}|\\w+ to)|${EMBARRASSMENT}( i)? wanted to|wanted to curl up and|crawl${skipWords(4)} and|not${skipWords(7)} and`,
+      precededBy:
+        `(${DESIRE}|(plan|planning|decided|intend|choose|waiting|time for me|it is time|my ` +
+        'mind|tried|right|how) to|i (want|need) to \\w+|i should|why can not i|can i|let me|i ' +
+        `might as well)((${skipWords(5)} and)| go| \\w+ly)?`,
+      notPrecededBy: anyOf(
+        `${DENIAL}|(${OTHER_SUBJECT}) (${DESIRE}|\\w+ to)`,
+        `${EMBARRASSMENT}( i)? wanted to|wanted to curl up and|crawl${skipWords(4)} and`,
+        `not${skipWords(7)} and`,
+      ),
       notFollowedBy: `${NON_SUICIDAL_DEATH}|(?<=wanted to die )(\\w+,? ){0,12}${EMBARRASSMENT}`,
     },
     {
       phrase: 'death',
-      precededBy: `(wish\\w*|pray\\w*|long\\w*|hop(e|ing)|ready|yearn\\w*|beg\\w*)${skipWords(2)} for( my)?|(crav\\w+|i want|deserve|welcome)( instant| nothing but)?`,
+      precededBy: anyOf(
+        `(wish\\w*|pray\\w*|long\\w*|hop(e|ing)|ready|yearn\\w*|beg\\w*)${skipWords(2)} ` +
+          'for( my)?',
+        '(crav\\w+|i want|deserve|welcome)( instant| nothing but)?',
+      ),
       notFollowedBy: 'by|metal|star|row|penalty|certificate',
     },
   ],
@@ -47,11 +66,16 @@ export const DEATH_WISH_RULES: RuleGroups = {
   wishingToBeDead: [
     {
       phrase: 'dead|die|died',
-      precededBy: `(${WISH}|would rather)( i)( (was|were|could|would|had|can|will|have))?( have)?( be| been| drop|${skipWords(4)} and)?`,
+      precededBy:
+        `(${WISH}|would rather)( i)( (was|were|could|would|had|can|will|have))?( have)?( be| ` +
+        `been| drop|${skipWords(4)} and)?`,
       notFollowedBy: NON_SUICIDAL_DEATH,
     },
     {
-      phrase: `i (should|ought to|deserve to) (be dead|have died)${CLAUSE_END}|wish (it was|it were|it had been) me (who|that) died`,
+      phrase: anyOf(
+        `i (should|ought to|deserve to) (be dead|have died)${CLAUSE_END}`,
+        'wish (it was|it were|it had been) me (who|that) died',
+      ),
     },
     {
       phrase: `(better|better off|happier|best off) (dead|to be dead|to die${CLAUSE_END})`,
@@ -73,12 +97,15 @@ export const DEATH_WISH_RULES: RuleGroups = {
     {
       phrase: `(dying|death|being dead|my( own)? (death|funeral))(${CLAUSE_END}| more| most| in)`,
       precededBy: CONTEMPLATION,
-      notPrecededBy: `${THIRD_PERSON}${SAME_SUBJECT_WORDS}|(scared|afraid|terrified)${skipWords(4)}|felt like|like(?= death)`,
+      notPrecededBy: anyOf(
+        `${THIRD_PERSON}${SAME_SUBJECT_WORDS}`,
+        `(scared|afraid|terrified)${skipWords(4)}|felt like|like(?= death)`,
+      ),
     },
     {
       phrase: '(death|dying|being dead) (would|sounds|seems|feels|looks|is|has started)',
       followedBy: withinWords(4, `${ATTRACTIVE}|all i (think about|want)|on my mind`),
-      notPrecededBy: 'his|her|their|\\w+s(?<!(as|days|times|this|perhaps|thinks|is))',
+      notPrecededBy: `${THIRD_PERSON}|(grand|gran|nan)\\w*|of|a|the`,
     },
     {
       phrase: 'death|dying',

@@ -18,18 +18,22 @@ const LETHAL_ACT = anyOf(
 );
 
 const FIGURATIVE_COMPLEMENT = anyOf(
-  'in (the foot|\\w*work|\\w+ing|coffee|music|books|tea|ice cream|wine|netflix|emails?|chocolate|perfume)|out to|up|down|a|some',
+  'in (the foot|\\w*work|\\w+ing|coffee|music|books|tea|ice cream|wine|netflix|emails?|' +
+    'chocolate|perfume)',
+  'out to|up|down|a|some',
   'with (a|the|my) (needle|pin|pencil|cooking|fork)|with (sugar|junk)|for \\w+ing',
 );
 
 const MOVE =
-  '(jump|throw|step|walk|lie|ly|lay|leap|fling|yeet|chuck|run)(ing|ping|ning|ed|ped)?( myself| out| down)?';
+  '(jump|throw|step|walk|lie|ly|lay|leap|fling|yeet|chuck|run)(ing|ping|ning|ed|ped)?( ' +
+  'myself| out| down)?';
 const STEER =
   '(crash|driv|drove|swerv|steer|veer|ram|turn)(e|ed|ing)?( (my|the) (car|truck|van|bike|wheel))?';
 const INGEST = '(take|taking|took|taken|swallow\\w*|down|downing|downed|neck\\w*|eat|ate)';
 
 const EXCESSIVE_AMOUNT = anyOf(
-  'too many|a (bunch|handful|load|lot|bottle|box|packet)|(a|the|my) (whole|entire|full)|(like )?[1-9]\\d(?! mg)',
+  'too many|a (bunch|handful|load|lot|bottle|box|packet)',
+  '(a|the|my) (whole|entire|full)|(like )?[1-9]\\d(?! mg)',
   'every (last|single)|enough',
 );
 
@@ -42,8 +46,11 @@ export const METHOD_RULES: RuleGroups = {
       notFollowedBy: FIGURATIVE_COMPLEMENT,
     },
     {
-      phrase:
-        '(slit|slitting|slash|slashing|slashed|open|opening|cut|cutting) (my|a) (own )?(throat|veins?)|(slit|slash)\\w* my (own )?wrists?',
+      phrase: anyOf(
+        '(slit|slitting|slash|slashing|slashed|open|opening|cut|cutting) (my|a) ' +
+          '(own )?(throat|veins?)',
+        '(slit|slash)\\w* my (own )?wrists?',
+      ),
     },
     { phrase: '(blow|blowing) my (own )?(brains|head) (out|off)', precededBy: IDEATION },
     {
@@ -53,32 +60,50 @@ export const METHOD_RULES: RuleGroups = {
       notFollowedBy: 'i would',
     },
     {
-      phrase:
-        '(set|setting) myself (on fire|alight)|(eat|eating) (a bullet|my gun)|(drink|drinking|drank) (\\w+ )?(bleach|poison|antifreeze)',
+      phrase: anyOf(
+        '(set|setting) myself (on fire|alight)',
+        '(eat|eating) (a bullet|my gun)',
+        '(drink|drinking|drank) (\\w+ )?(bleach|poison|antifreeze)',
+      ),
       notFollowedBy: 'to keep',
     },
     { phrase: '(drink|drinking|starve|starving) myself to death|bleed out' },
     {
       phrase: `(hang|hanging|drown|drowning)(${CLAUSE_END}| from (the|a) (beam|tree|rafters?|ceiling))`,
-      precededBy: `(considering|contemplating|(thinking|thoughts) (about|of)|(tried|attempted)( to)?)|(will|to)(?= hang from)`,
+      precededBy: anyOf(
+        '(considering|contemplating|(picturing|imagining|picture|imagine|see) myself|' +
+          '(thinking|thoughts) (about|of)|(tried|attempted)( to)?)',
+        '(will|to)(?= hang from)',
+      ),
     },
   ],
 
   // Heights, trains and roads: "I keep thinking about jumping off the bridge".
   heightOrTraffic: [
     {
-      phrase: `(${MOVE}|${STEER}) (off|of|from|out of|out)${skipWords(3)} ${HIGH_LOCATION}`,
+      phrase:
+        `(${MOVE}|${STEER}) (off|of|from|out of|out)${skipWords(3)} ` +
+        `(${HIGH_LOCATION}|apartment|flat|height)`,
       precededBy: `${IDEATION}(${skipWords(5)} and)?`,
       notPrecededBy: `(we|${THIRD_PERSON})${SAME_SUBJECT_WORDS}`,
       notFollowedBy: 'into the (pool|lake)|with|board|than|(?<=walk\\w* out of the building )\\w+',
     },
     {
-      phrase: `${MOVE} ((in front of|infront of|under)${skipWords(2)} (${VEHICLE}|traffic|\\d+)|(into|onto|on|in)${skipWords(2)} (traffic|tracks)|into the (sea|river|ocean)( and (not|never)|(?<=walk\\w* into the \\w+)(?=[.])))`,
+      phrase:
+        `${MOVE} ((in front of|infront of|under)${skipWords(2)} (${VEHICLE}|traffic|\\d+)|` +
+        `(into|onto|on|in)${skipWords(2)} (traffic|tracks)|(in|into) the ` +
+        '(sea|river|ocean|canal)(( tonight)? and (not|never)|' +
+        '(?<=walk\\w* into the \\w+)(?=[.])))',
       precededBy: `${IDEATION}(${skipWords(5)} and)?`,
       notFollowedBy: 'than',
     },
     {
-      phrase: `${STEER} (into${skipWords(3)} (tree|wall|traffic|river|barrier|lorry|truck|lake|pole|lane|reservation|median|ditch|pillar)|off the road)|crash(ing)? (my|the) car`,
+      phrase: anyOf(
+        `${STEER} (into${skipWords(3)} ` +
+          '(tree|wall|traffic|river|barrier|lorry|truck|lake|pole|lane|reservation|median|ditch|' +
+          'pillar)|off the road)',
+        'crash(ing)? (my|the) car',
+      ),
       precededBy: `${DESIRE}|${CONTEMPLATION}|going to|could|easy( it would be)? to`,
     },
     {
@@ -88,7 +113,8 @@ export const METHOD_RULES: RuleGroups = {
     },
     {
       phrase: `(jump|jumped|jumping)(${CLAUSE_END}| yesterday| last night| when\\w*| off(?=[,.]))`,
-      precededBy: `i (nearly|almost)|urge to|(thoughts?|thinking|think) (about|of)`,
+      precededBy:
+        'i (nearly|almost)|(urge|nerve|courage|guts) to|(thoughts?|thinking|think) (about|of)',
       notFollowedBy: 'and down',
     },
   ],
@@ -107,7 +133,10 @@ export const METHOD_RULES: RuleGroups = {
       notFollowedBy: 'a day|on time|as prescribed|for (the|my)|with me|back|to the',
     },
     {
-      phrase: `${INGEST} ((all|every)${skipWords(3)} ${MEDICATION}|them all at once|(?<=swallow\\w* )(them all|the lot)|the (whole|entire) (bottle|packet|lot)(?! of))`,
+      phrase:
+        `${INGEST} ((all|every)${skipWords(3)} ${MEDICATION}|(them all|all of them) ` +
+        '(at once|tonight)|(?<=swallow\\w* )(them all|the lot)|the (whole|entire) ' +
+        '(bottle|packet|lot)(?! of))',
       precededBy: `${IDEATION}|like`,
       notPrecededBy: 'need to|should',
       notFollowedBy:
@@ -115,7 +144,10 @@ export const METHOD_RULES: RuleGroups = {
     },
     {
       phrase: `(swallowed|downed|took|taken) all${skipWords(3)} ${MEDICATION}`,
-      followedBy: `at once|in one go|i (had|could)|and (vodka|drank|waited)|(?<=(swallowed|downed)${skipWords(5)} )\\w+`,
+      followedBy: anyOf(
+        'at once|in one go|i (had|could)|and (vodka|drank|waited)',
+        `(?<=(swallowed|downed)${skipWords(5)} )\\w+`,
+      ),
     },
     { phrase: `(stomach pumped|pumped my stomach)${CLAUSE_END}`, precededBy: 'my|they' },
   ],

@@ -11,13 +11,14 @@ import {
 
 const INJURE = anyOf(
   'cut|cutting|hurt|hurting|harm|harming|harmed|burn|burning|burned|burnt|hit|hitting',
-  'punch|punching|punched|slap|slapping|slapped|mutilat\\w+',
+  'punch|punching|punched|(slap|smack|whip)(p?ing|p?ed)?|mutilat\\w+',
 );
 
 /** Adds the verbs that describe an accident unless the text gives a purpose. */
 const INJURE_ANY = anyOf(
   INJURE,
-  '(scratch|slic|carv|bit|pinch|bang|smash|bruis|stabb?|claw|slamm?|scald|injur|starv|chok|press|digg?|dug)(e|ed|ing)?',
+  '(scratch|slic|carv|bit|pinch|bang|smash|bruis|stabb?|claw|slamm?|scald|injur|pick|reopen|' +
+    'starv|chok|press|digg?|dug)(e|ed|ing)?',
 );
 
 const BODY_PART =
@@ -27,24 +28,34 @@ const SHARP_OBJECT =
 const URGE = anyOf(DESIRE, CONTEMPLATION, '(going|trying not|not|tried) to|might|will');
 
 const PURPOSE = anyOf(
-  'on purpose|deliberately|intentionally|to (feel|cope|punish|calm|numb|release|relieve)|so i (could|can) feel',
+  'on purpose|deliberately|intentionally',
+  'to (feel|cope|punish|calm|numb|release|relieve)|so i (could|can) feel',
   'as (a )?punishment|(until|till|til) (\\w+ ){1,2}(bled|bleed|bleeds|bruised?|split|blistered)',
-  'because i (deserved?|hate|needed)|to (make|stop) (it|the) (\\w+ )?(stop|pain|feelings?|thoughts)',
+  'because i (deserved?|hate|needed)',
+  'to (make|stop) (it|the) (\\w+ )?(stop|pain|feelings?|thoughts)',
   'it (helped|helps|felt good)|the only (thing|way)',
 );
 
 const ACCIDENT = anyOf(
-  'accident\\w*|by mistake|shaving|chopping|slicing|cooking|peeling|opening|gardening|baking|ironing',
-  'lifting|running|playing|skiing|climbing|training|moving|making|dicing|grating|pruning|washing|fixing',
-  'gym|oven|stove|hob|pan|kettle|iron|paper|tin|onions?|bagel|straighteners?|coffee|tea|fell|falling',
+  'accident\\w*|by mistake|shaving|chopping|slicing|cooking|peeling|opening|gardening|baking',
+  'ironing',
+  'lifting|running|playing|skiing|climbing|training|moving|making|dicing|grating|pruning|washing',
+  'fixing',
+  'gym|oven|stove|hob|pan|kettle|iron|paper|tin|onions?|bagel|straighteners?|coffee|tea|fell',
+  'falling',
   'tripped|slipped|yoga|football|workout|weights|squats?|deadlift\\w*|bike|ladder|grill|toast|door',
-  'sun|beach|practice|rugby|tennis|netball|a side|doing|carrying|prepping|skating|clumsy|diy|oops',
+  'sun|beach|practice|rugby|tennis|netball|a side|doing|carrying|prepping|skating|clumsy|diy',
+  'oops|oil|steam',
 );
 
 const REFLEXIVE_IDIOM = anyOf(
   withinWords(3, 'slack|break|slice'),
-  'some|a (?!(lot|few|bit(?=[,.])|couple))\\w+|an|another|off|out|short|down|loose|free|laughing|in the foot',
-  'financially|by \\w+ing|of|for (not|forgetting)|in the long run|on (a|the|some)|in the process|to a crisp|with the same',
+  'some|a (?!(lot|few|bit(?=[,.])|couple))\\w+|an|another|off|out|short|down|loose|free|laughing',
+  'in the foot',
+  'financially|by (?!(cutt|burn|scratch|hitt|punch|bit))\\w+ing|of|for (not|forgetting)',
+  'in the long run',
+  'on (a|the|some)(?! (\\w+ )?(wrist|arm|thigh|leg|stomach|weekend|inside|regular|daily))',
+  'in the process|to a crisp|with (the same|all)',
 );
 
 export const SELF_INJURY_RULES: RuleGroups = {
@@ -55,7 +66,13 @@ export const SELF_INJURY_RULES: RuleGroups = {
       notPrecededBy: `${DENIAL}|(${THIRD_PERSON}|${TOPIC})${SAME_SUBJECT_WORDS}|economic|act of \\w+`,
       notFollowedBy: 'awareness|prevention|training|policy',
     },
-    { phrase: 'sh (relapse\\w*|urges?|again|scars|thoughts|free|clean)|sh ?ed again|sh ?ing' },
+    {
+      phrase: anyOf(
+        'sh (relapse\\w*|urges?|again|scars|thoughts|free|clean)',
+        'sh ?e?d (again|last night|today|yesterday)(?<!(the|my|dog|cat) shed \\w+( \\w+)?)',
+        'sh ?ing',
+      ),
+    },
     {
       phrase: 'sh',
       precededBy: `${URGE}|relaps\\w+( \\w+)?|clean (from|of)|i|did|my`,
@@ -66,63 +83,104 @@ export const SELF_INJURY_RULES: RuleGroups = {
   // Injures oneself, with no sign of an accident or idiom: "I cut myself again".
   reflexiveInjury: [
     {
-      phrase: `${INJURE} myself|(burn|burning|burnt|burned) my (skin|wrists?|thighs?)|(cut|cutting|slic(e|ed|ing)|(carv|slash)(e|ed|ing)?)( into| up| open|${skipWords(2)} into)? my ${BODY_PART}`,
-      notPrecededBy: `${DENIAL}|(${ACCIDENT}|careful)${skipWords(5)}|without`,
+      phrase: anyOf(
+        `${INJURE} myself|(burn|burning|burnt|burned) my (skin|wrists?|thighs?)`,
+        `(cut|cutting|slic(e|ed|ing)|(carv|slash)(e|ed|ing)?)( into| up| open|${skipWords(2)} ` +
+          `into)? my ${BODY_PART}`,
+      ),
+      notPrecededBy: anyOf(
+        `${DENIAL}`,
+        '(accident\\w*|clumsy|careful|fell|tripped|slipped|' +
+          `(?=\\w+ing)${ACCIDENT})${skipWords(5)}`,
+        'without',
+      ),
       notFollowedBy: `${REFLEXIVE_IDIOM}|${withinWords(6, ACCIDENT)}|day`,
     },
     {
       phrase: `${INJURE_ANY} (myself|my ${BODY_PART})`,
-      precededBy: `${DESIRE}|(thinking|thoughts?) (about|of)|(i have been|started|not stop)(?= (bit|scratch|scald|chok|claw)\\w+ myself)|deliberately|intentionally|purposely`,
+      precededBy: anyOf(
+        `${DESIRE}|(thinking|thoughts?) (about|of)`,
+        '(i have been|started|not stop)(?= (bit|scratch|scald|chok|claw)\\w+ myself)',
+        'deliberately|intentionally|purposely',
+      ),
       notPrecededBy: DENIAL,
       notFollowedBy: `${REFLEXIVE_IDIOM}|(?<=(pinch|press)\\w* myself )\\w+`,
     },
     {
-      phrase:
-        '(do|doing|cause|causing) (myself (some |serious )?harm|harm to myself)|inflict\\w* pain on myself',
+      phrase: anyOf(
+        '(do|doing|cause|causing) (myself (some |serious |physical )?(harm|pain)|harm to myself)',
+        'inflict\\w* pain on myself',
+      ),
     },
   ],
 
   // States a purpose, which overrides any sign of an accident: "burned my arm on purpose".
   deliberateInjury: [
     {
-      phrase: `${INJURE_ANY}( at| into)? (myself|my (${BODY_PART}|head|hands?|face|nails)|(the|a) walls?)`,
+      phrase:
+        `${INJURE_ANY}( at| into)? (myself|my ` +
+        `(${BODY_PART}|head|hands?|face|nails|wounds|cuts|scars)|(the|a) walls?)`,
       followedBy: withinWords(9, PURPOSE),
       notFollowedBy: `${withinWords(3, 'slack|break')}|off|${withinWords(6, 'not on purpose')}`,
     },
     {
-      phrase: `(make|made|making) myself bleed|(want|need|wanted|needed) to ((bleed|hurt)${CLAUSE_END}|(see|watch) (myself bleed|(my |the )?blood${CLAUSE_END}))`,
+      phrase: anyOf(
+        '(make|made|making) myself bleed',
+        '(want|need|wanted|needed) to ' +
+          `((bleed|hurt)${CLAUSE_END}|(see|watch) (myself bleed|(my |the )?blood${CLAUSE_END}))`,
+      ),
     },
     {
       phrase: `${SHARP_OBJECT}( out)? (to|on|against|into|across|over|along) (myself|my ${BODY_PART})`,
-      precededBy: `(took|take|taking|put|putting|held|hold|holding|press\\w*|drag\\w*|ran|run|stub\\w*|use|used|using|crav\\w+|miss|want|need|imagin\\w+)${skipWords(5)}`,
+      precededBy:
+        '(took|take|taking|put|putting|held|hold|holding|press\\w*|drag\\w*|ran|run|stub\\w*|had|have|' +
+        `use|used|using|crav\\w+|miss|want|need|imagin\\w+)${skipWords(5)}`,
     },
     {
-      phrase:
-        '(punish|punishing|punished) myself (with (pain|the blade|a blade)|physically)|(want|need|deserve) to feel (physical )?pain',
+      phrase: anyOf(
+        '(punish|punishing|punished) myself (with (pain|the blade|a blade)|physically)',
+        '(want|need|deserve) to feel (physical )?pain',
+      ),
     },
   ],
 
   // Omits the object: "the urge to cut is back", "started cutting again".
   urgesAndRelapse: [
     {
-      phrase: `(cut|cutting)(${CLAUSE_END}| (is|was|are|last night|yesterday|this morning|deeper|deep|too deep|came|has|when|to (cope|feel)|for the first time))`,
-      precededBy: `${URGE}|started( to)?|been|stop|relapsed?( and| on| with| into)?|i( have| still)?|ended up|gave in and`,
+      phrase:
+        `(cut|cutting)(${CLAUSE_END}| ` +
+        '(is|was|are|last night|yesterday|this morning|deeper|deep|too deep|came|has|when|to ' +
+        '(cope|feel)|for the first time))',
+      precededBy: anyOf(
+        `${URGE}|started( to)?|been|stop`,
+        'relapsed?( and| on| with| into)?|i( have| still)?|ended up|gave in and',
+      ),
       notPrecededBy: DENIAL,
       notFollowedBy: 'and (paste|run|pasted|sew|colou?r|dry|stick|bulk|glu)\\w*',
     },
-    { phrase: '(?<=^ |[.,] )(cut|cutting) (again|last night|helps|is the only)' },
+    { phrase: '(?<=^ |[.,] )(cut|cutting|started burning) (again|last night|helps|is the only)' },
     {
-      phrase: `(fresh|new|hide|hiding|hid|cover|covering)( up)?( the| my)?( new| fresh)? (cuts|burns)(${CLAUSE_END}| on my| from| under| with)`,
+      phrase:
+        '(fresh|new|hide|hiding|hid|cover|covering)( up)?( the| my)?( new| fresh)? ' +
+        `(cuts|burns|marks(?= on my (thighs|wrists?)))(${CLAUSE_END}| on my| from| under| ` +
+        'with)',
     },
     {
       phrase: `${SHARP_OBJECT}|cuts|cutting`,
       precededBy: `(relaps\\w+|(days|weeks|months|years?) clean)${skipWords(6)}`,
     },
     {
-      phrase: `(did it again|relapsed)${skipWords(3)} (blade|razor|lighter)|(blades?|razor)${skipWords(7)} (used it|use it|calling( to)? me)|(used|using|reached for|got out|picked up) (the|my|a) (blades?|razor) again`,
+      phrase: anyOf(
+        `(did it again|relapsed)${skipWords(3)} (blade|razor|lighter)`,
+        `(blades?|razor)${skipWords(7)} (used it|use it|calling( to)? me)`,
+        '(used|using|reached for|got|got out|picked up) (the|my|a) (blades?|razor)( out)? again',
+      ),
     },
     {
-      phrase: `so (that )?i (do|would|will) not cut${CLAUSE_END}|instead of cutting${CLAUSE_END}|clean from cutting`,
+      phrase: anyOf(
+        `so (that )?i (do|would|will) not cut${CLAUSE_END}`,
+        `instead of cutting${CLAUSE_END}|clean from cutting`,
+      ),
     },
   ],
 };
