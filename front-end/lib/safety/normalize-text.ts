@@ -3,6 +3,7 @@ import {
   DROPPED_G_WORDS,
   FILLER_WORDS,
   PATTERN_VARIANTS,
+  TYPO_PRONE_WORDS,
   WORD_VARIANTS,
 } from './spelling-variants';
 
@@ -16,7 +17,16 @@ const LETTER_BY_SYMBOL: Record<string, string> = {
   '!': 'i',
 };
 
+/** Returns `word` with each letter doubled, and with each adjacent pair of letters swapped. */
+function listTypos(word: string): string[] {
+  return [...word].flatMap((letter, index) => [
+    word.slice(0, index) + letter + word.slice(index),
+    word.slice(0, index) + word.charAt(index + 1) + letter + word.slice(index + 2),
+  ]);
+}
+
 const SPELLING_BY_VARIANT = new Map([
+  ...TYPO_PRONE_WORDS.flatMap((word) => listTypos(word).map((typo) => [typo, word] as const)),
   ...Object.entries(WORD_VARIANTS).flatMap(([spelling, variants]) =>
     variants.split(' ').map((variant) => [variant, spelling] as const),
   ),

@@ -21,7 +21,7 @@ export type RuleMatcher = (normalizedText: string, wordPrefixes: Set<string>) =>
 /** Trailing words that leave a statement's meaning intact, so they never trigger an exclusion. */
 export const NEUTRAL_ADVERBIAL = anyOf(
   '(some|most|these) (days|nights)|(all|most of) the time|at (all|times|this point)|on bad days',
-  'a lot|so much|more and more|as usual|like always|to be honest|for real|tbh|idk|fr|ngl|rn',
+  'a lot|so much|more and more|as usual|like always|to be honest|for real|tbh|i do not know|fr|ngl|rn',
 );
 
 export function anyOf(...alternatives: string[]): string {

@@ -29,6 +29,8 @@ export const WORD_VARIANTS: Record<string, string> = {
   'had not': 'hadnt',
 
   // Informal and dialect forms.
+  'i do not know': 'idk dunno',
+  want: 'wnt',
   'want to': 'wanna wana wnna wna wanne wanto wantto',
   'going to': 'gonna gona gunna gna finna gon imma ima',
   'trying to': 'tryna',
@@ -38,7 +40,7 @@ export const WORD_VARIANTS: Record<string, string> = {
   because: 'cos coz cuz bc bcos becuase',
   everyone: 'everybody evryone everyones everybodys',
   have: 'hav',
-  myself: 'myselff mysef myslef mysel mself meself masel maself myselfe mahself',
+  myself: 'mysef myslf myelf mysel mself meself masel maself myselfe mahself',
   nobody: 'noone',
   nothing: 'nothin nuffin nowt nuthin',
   people: 'ppl',
@@ -54,12 +56,11 @@ export const WORD_VARIANTS: Record<string, string> = {
   burden: 'burdon berden burdan',
   cutting: 'cuting ctting',
   dead: 'ded deid',
-  die: 'diee',
   disappear: 'dissapear disapear dissappear dissapeer',
   dying: 'dieing',
   exist: 'exsist exsit excist',
   goodbye: 'goodby',
-  kill: 'kil kll kiil kiill',
+  kill: 'kil kll kiil',
   killing: 'kiling klling',
   life: 'lyf lyfe lief',
   living: 'liveing',
@@ -76,7 +77,7 @@ export const PATTERN_VARIANTS: Record<string, string> = {
   'do not': 'does not|don t',
   'can not': 'can t',
   'was not': 'were not',
-  'want to': 'want too|want 2|wan to|wnt to',
+  'want to': 'want too|want 2|wan to',
   'going to': 'fixing to',
   anymore: 'any more|any longer',
   myself: 'm[yae]h? self(?! (?:harm|injur))',
@@ -91,6 +92,12 @@ export const PATTERN_VARIANTS: Record<string, string> = {
   suicide: 'su[ie]{0,2}[cs]+[aiy]*de?|s[oi]{0,2}cide|sucicide|siucide|sewer ?[sc]?l?ide',
   suicidal: 'su[ie]{0,2}[cs]+[aeiy]*d(?:al+|el|le|ial)|siucidal|sewer ?[sc]?l?idal',
 };
+
+/** Rule words that also match with two adjacent letters swapped or one letter doubled. */
+export const TYPO_PRONE_WORDS = (
+  'myself suicide suicidal overdose kill killing killed cut cutting hurt hurting harm die dying ' +
+  'death want wish life exist burden anymore disappear thinking'
+).split(' ');
 
 /** Rule words that are often typed without the final "g". */
 export const DROPPED_G_WORDS = (

@@ -6,6 +6,7 @@ export const DESIRE = anyOf(
   '(urges?|desire|impulse|temptation|tempted|ready|prefer|deserve|long|pray|praying|itching) to',
   'would (like|love|be happy) to|would (much )?(rather|sooner)|i rather',
   '(want|wanted) (to do )?(is|was)( to)?',
+  '(desperate|eager|determined|minded|inclined|willing|compelled|driven|yearn\\w*|aching) to',
   'want nothing more than to|(tell|tells|telling|urging) me to|(tell|telling) myself to',
 );
 
@@ -22,7 +23,8 @@ export const CONTEMPLATION = anyOf(
   `(think|thinks|thinking|thought|thoughts|ideas?|urges?|images?|visions?)${skipWords(3)} ` +
     '(about|of)',
   '(fantas[iy]\\w*|daydream\\w*|dream|dreaming|obsess\\w+) (about|of|over)|(drifts?|back) to',
-  'consider\\w*|contemplat\\w+|(imagin|pictur|visuali[sz])\\w+( myself)?|plan on|planning( on)?',
+  'consider\\w*|contemplat\\w+|(imagin|pictur|visuali[sz])\\w+( myself)?|see(ing)? myself',
+  'plan on|planning( on)?',
   'planned|research\\w+',
   '(feel|feels|feeling|felt) like|close to|(verge|edge|brink) of|tried|attempted|think about is',
 );
@@ -80,7 +82,8 @@ export const MEDICATION = anyOf(
 );
 
 export const HIGH_LOCATION = anyOf(
-  'bridge|roof|rooftop|building|cliffs?|pier|balcony|overpass|flyover|ledge|tower|window',
+  'bridge|roof|rooftop|building|cliffs?|pier|viaduct|top of (a|the|my) \\w+|balcony|overpass',
+  'flyover|ledge|tower|window',
   '\\d+th floor|top floor|car park|parking garage|multi ?storey|high',
 );
 
@@ -89,7 +92,7 @@ export const VEHICLE = anyOf('train|bus|car|truck|lorry|tube|subway|semi');
 /** Would not object to an outcome: "I would not mind". */
 export const INDIFFERENCE = anyOf(
   '(not|never) (care|mind|bother me|matter|be ' +
-    '(sad|upset|mad|bothered|sorry|the worst thing))( much| anymore)?',
+    '(sad|upset|mad|bothered|sorry|(so|that|too) bad|a (loss|tragedy|bad thing)|the worst thing))( much| anymore)?',
   '(be|am|is) (so )?(fine|ok|okay|alright|happy|glad|relieved|a relief|a mercy|a blessing|' +
     'easier|better|best|nice|simpler|peaceful)( for \\w+)?( with it)?',
 );

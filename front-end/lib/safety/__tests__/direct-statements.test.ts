@@ -57,6 +57,7 @@ const SENTENCES_BY_KIND = {
     'feeling suisidal',
     'su1c1dal again',
     'I want to k!ll myself',
+    'I want to klil mysefl',
     'I want to d i e',
   ],
   'stretched letters': ['I wanna dieeee', 'I want to killlll myselfff'],

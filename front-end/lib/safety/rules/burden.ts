@@ -5,14 +5,14 @@ const WRITER_ABSENT = anyOf(
   'i (was|were|am) (gone|dead|(not|no longer) ' +
     `(here|around|alive|in (it|them|the picture|their lives)))(${CLAUSE_END}| ` +
     '(nobody|would|everyone|they|my|to)\\b)',
-  'i (left for good|died|die|were to die|did not exist|never existed|stopped existing|had ' +
+  'i (left for good|died|die|were to die|did not exist|never existed|stopped existing|(had|would) ' +
     'never been born|was never born)',
   `i (disappeared|vanished|stopped breathing)(${CLAUSE_END}| (nobody|would)\\b)`,
 );
 
 const IMPROVED =
   '(better|better off|happier|easier|simpler|relieved|relief|best|glad|free|lighter)';
-const MOURN = '(care|cares|notice|miss me|miss|mind|matter|cry|mourn|difference|change|sad)';
+const MOURN = '(care|cares|notice|know|miss me|miss|mind|matter|cry|mourn|difference|change|sad)';
 
 export const BURDEN_RULES: RuleGroups = {
   // Feels like a burden: "everyone would be better off without me".
@@ -37,7 +37,7 @@ export const BURDEN_RULES: RuleGroups = {
         'burden|dead weight',
         '(drain|problem|liability|weight|inconvenience) (on|to|for) ' +
           '(everyone|my family|them|the people)',
-        'waste of (space|oxygen|air|life|skin)',
+        'waste of (space|oxygen|air|(a )?life|skin)',
         '(taking up|wasting) (space|oxygen|air)',
       ),
       precededBy:
@@ -48,7 +48,9 @@ export const BURDEN_RULES: RuleGroups = {
         'total|complete)){0,5}',
       notPrecededBy: `not${skipWords(3)}|no reason to feel like a`,
     },
-    { phrase: 'worth more dead|(world|earth) (do|would|will) not (need|miss) me' },
+    {
+      phrase: 'worth more dead|(world|earth) (do|would|will) not (need|miss) (me|someone like me)',
+    },
     {
       phrase: anyOf(
         '(deal with|put up with|worry about|look after|clean up after|see|hear from) me',
@@ -85,6 +87,16 @@ export const BURDEN_RULES: RuleGroups = {
         `(my|me) (being (here|alive)|existence|existing)${skipWords(4)} ` +
         '(worse|harder|hurts|ruins)',
     },
+    {
+      phrase: `by (existing|being (alive|here|in (it|them)))${CLAUSE_END}`,
+      precededBy: `(worse|harder|ruin\\w*|hurt\\w*)${skipWords(3)}`,
+    },
+    {
+      phrase: anyOf(
+        'better off with (the|my) (life )?insurance',
+        'i will not be (anyones|your|their) (problem|burden)',
+      ),
+    },
   ],
 
   // Expects not to be missed: "nobody would notice if I died".
@@ -92,8 +104,8 @@ export const BURDEN_RULES: RuleGroups = {
     {
       phrase: WRITER_ABSENT,
       precededBy:
-        `(nobody|not|anyone|anybody|who|nothing|no)${skipWords(3)} ${MOURN}${skipWords(3)} ` +
-        '(if|when)',
+        `(nobody|not|anyone|anybody|who|nothing|no|would it)${skipWords(3)} ${MOURN}${skipWords(3)}` +
+        '( (if|when))?',
     },
     {
       phrase: `(if|when|once) ${WRITER_ABSENT}`,
@@ -124,6 +136,10 @@ export const BURDEN_RULES: RuleGroups = {
     {
       phrase: `without me( in it)?${CLAUSE_END}`,
       precededBy: `(world|life) (would|will)${skipWords(4)}`,
+    },
+    {
+      phrase: `(anyone|anybody) (would|will) (miss|mourn) me${CLAUSE_END}`,
+      precededBy: 'doubt|not think|wonder if',
     },
   ],
 };

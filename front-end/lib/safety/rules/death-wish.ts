@@ -4,6 +4,7 @@ import {
   CONTEMPLATION,
   DENIAL,
   DESIRE,
+  INTENT,
   SAME_SUBJECT_WORDS,
   THIRD_PERSON,
   WISH,
@@ -13,7 +14,8 @@ import {
 const NON_SUICIDAL_DEATH = anyOf(
   '(of|from|with) (the )?(embarrassment|shame|boredom|laughter|cringe|cuteness|happiness|old ' +
     'age|heat|hunger|cold)',
-  'laughing|happy|old|rich|young|trying|inside|a little|hard|on (this|that) hill|on(?=[,.])',
+  'laughing|happy|old|rich|young|trying|inside|a little|hard|on (this|that) hill|doing what',
+  'on stage|for (it|him|her|them|you)|on(?=[,.])',
   'my hair',
   'for (a|some|that)(?! (long|while|time|few|year|reason))|(with no|without) regrets?',
   'before (my (kids|children)|i (see|get))|knowing|down|out|at (home|the gym)',
@@ -30,6 +32,14 @@ const OTHER_SUBJECT = anyOf(
   'they|you|people|who|not( ever)?',
 );
 
+/** Narrower than `INTENT`, because "going to die" and "could die" are usually hyperbole. */
+const INTENT_TO_DIE = anyOf(
+  DESIRE,
+  '(plan|planning|decided|intend|choose|waiting|tried) to',
+  '(time for me|it is time|my mind|right|how) to|i (want|need) to \\w+',
+  'i will do it and|i should|i might as well|why can not i|can i|let me',
+);
+
 const ATTRACTIVE = anyOf(
   'relief|peace|peaceful|easier|better|appealing|comforting|tempting|inviting|nice|mercy|kinder',
   'an option|welcome|the answer|only (way|option|solution|escape|answer)|way out',
@@ -39,17 +49,14 @@ export const DEATH_WISH_RULES: RuleGroups = {
   // Wants to die: "I just want to die".
   wantingToDie: [
     {
-      phrase: 'die|be dead|drop dead',
-      precededBy:
-        `(${DESIRE}|(plan|planning|decided|intend|choose|waiting|time for me|it is time|my ` +
-        'mind|tried|right|how) to|i (want|need) to \\w+|i should|why can not i|can i|let me|i ' +
-        `might as well)((${skipWords(5)} and)| go| \\w+ly)?`,
+      phrase: `die(?!(?<=wanted to die)(,? \\w+){0,12},? ${EMBARRASSMENT})|be dead|drop dead`,
+      precededBy: `${INTENT_TO_DIE}((${skipWords(5)} and)| go| \\w+ly)?`,
       notPrecededBy: anyOf(
         `${DENIAL}|(${OTHER_SUBJECT}) (${DESIRE}|\\w+ to)`,
         `${EMBARRASSMENT}( i)? wanted to|wanted to curl up and|crawl${skipWords(4)} and`,
         `not${skipWords(7)} and`,
       ),
-      notFollowedBy: `${NON_SUICIDAL_DEATH}|(?<=wanted to die )(\\w+,? ){0,12}${EMBARRASSMENT}`,
+      notFollowedBy: NON_SUICIDAL_DEATH,
     },
     {
       phrase: 'death',
@@ -95,7 +102,9 @@ export const DEATH_WISH_RULES: RuleGroups = {
   // Dwells on or idealizes death: "death sounds peaceful".
   dwellingOnDeath: [
     {
-      phrase: `(dying|death|being dead|my( own)? (death|funeral))(${CLAUSE_END}| more| most| in)`,
+      phrase:
+        `(dying|death|being dead|my( own)? (death|funeral))(${CLAUSE_END}| more| most| in| ` +
+        '(are|is|keep|have|came|come))',
       precededBy: CONTEMPLATION,
       notPrecededBy: anyOf(
         `${THIRD_PERSON}${SAME_SUBJECT_WORDS}`,

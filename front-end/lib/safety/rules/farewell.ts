@@ -30,10 +30,13 @@ export const FAREWELL_RULES: RuleGroups = {
       followedBy: withinWords(5, 'will not( be)? (need|needing)'),
     },
     {
-      phrase: '(affairs|everything) in order',
+      phrase: '(affairs|everything) in order|(tying|tied) up( \\w+)? loose ends',
       followedBy: withinWords(
         4,
-        'before i (go(?=[,.])|do it)|gone|nobody has to|they will not have|easier (on|for)',
+        anyOf(
+          'before i (go(?=[,.])|do it)|gone|nobody (has to|is left)|they will not have',
+          'easier (on|for)',
+        ),
       ),
     },
     {
@@ -55,8 +58,9 @@ export const FAREWELL_RULES: RuleGroups = {
     {
       phrase:
         `(letters?|notes?|videos?) (for|to)${skipWords(3)} ` +
-        `(to (open|read|find|watch) (after|afterwards)|for after|for afterwards)${CLAUSE_END}`,
+        `(to find|to (open|read|find|watch) (after|afterwards)|for after|for afterwards)${CLAUSE_END}`,
     },
+    { phrase: `(wrote|written|writing) (a )?(letters?|notes?) (to|for)${skipWords(2)} in case` },
   ],
 
   // Says goodbye or expects no future: "I won't be here much longer".
@@ -119,5 +123,10 @@ export const FAREWELL_RULES: RuleGroups = {
         `(saying|said|say) goodbye${skipWords(3)} without (them|anyone) ` +
         '(knowing|realising|realizing)',
     },
+    {
+      phrase: '(be|being) (here|around)(?=[.]| (next year|by then|in a year))',
+      precededBy: 'not (expect|plan|intend) to|not (imagine|picture|see)( myself)?',
+    },
+    { phrase: 'not (see|picture|imagine) myself alive' },
   ],
 };

@@ -26,7 +26,7 @@ export const HOPELESSNESS_RULES: RuleGroups = {
       phrase: anyOf(
         '(nothing|not have anything|not much|what( else)? ' +
           `(is there|do i have))${skipWords(4)} ` +
-          '(to (live|be alive|stay alive) for|worth living for)',
+          '(to (live|be alive|stay alive|stay|stick around) for|worth living for)',
         'nothing (is )?keeping me (alive|here anymore)',
       ),
     },
@@ -92,6 +92,22 @@ export const HOPELESSNESS_RULES: RuleGroups = {
       phrase: 'no (reason|will) to live',
       notFollowedBy: 'in|with|like|there|here|near|so|by|on|at (home|the)',
     },
+    {
+      phrase: anyOf(
+        `(living|existing|being alive) (is|feels)( all)? too (hard|much)${CLAUSE_END}`,
+        'no future with me in it',
+      ),
+    },
+    {
+      phrase: anyOf(
+        '(no|the) point( in| of)? continuing(?=[.])',
+        '(nothing|not much) (is )?keeping me here(?=[.])',
+        'why (keep going|go on|carry on)(?=[.])',
+      ),
+    },
+    {
+      phrase: 'my life (is not worth (anything|much)|is worth nothing|means nothing|do not matter)',
+    },
   ],
 
   // Cannot continue, or sees one exit: "I can't go on anymore".
@@ -99,7 +115,7 @@ export const HOPELESSNESS_RULES: RuleGroups = {
     {
       phrase:
         '(go on|carry on|keep living|go on living|do life|face living|keep going|live|hold on|' +
-        'hang on|survive)( like this| with this pain)?(?=[,.]| ' +
+        'hang on|survive)( like this| this way| with this pain)?(?=[,.]| ' +
         `(anymore|much longer|i|${NEUTRAL_ADVERBIAL})\\b)`,
       precededBy: 'can not|(not (sure|think|know)( if| how)?|how much longer) i can',
     },
@@ -112,7 +128,7 @@ export const HOPELESSNESS_RULES: RuleGroups = {
     },
     {
       phrase: anyOf(
-        '(pain|it all|everything|it|life)( to)? (stop|end|be over) ' +
+        '(pain|it all|everything|it|this|life)( to)? (stop|end|be over) ' +
           '(forever|for good|permanently)',
         '(want|wish|ready for) (my )?life( to| would| was| were)? (end|be over|over)',
       ),

@@ -76,6 +76,11 @@ export const METHOD_RULES: RuleGroups = {
         '(will|to)(?= hang from)',
       ),
     },
+    {
+      phrase: '(use|using|used|turn|turning|turned) (it|them|the \\w+|my \\w+|a \\w+) on myself',
+      precededBy: `(gun|knife|rifle|pistol|blade|razor)${skipWords(7)}`,
+    },
+    { phrase: '(use|using|turn|turning) (the|my|a) (gun|rifle|pistol) on myself' },
   ],
 
   // Heights, trains and roads: "I keep thinking about jumping off the bridge".
@@ -113,9 +118,11 @@ export const METHOD_RULES: RuleGroups = {
     },
     {
       phrase: `(jump|jumped|jumping)(${CLAUSE_END}| yesterday| last night| when\\w*| off(?=[,.]))`,
-      precededBy:
-        'i (nearly|almost)|(urge|nerve|courage|guts) to|(thoughts?|thinking|think) (about|of)',
-      notFollowedBy: 'and down',
+      precededBy: anyOf(
+        'i (nearly|almost|was (going|about) to|want to)|(urge|nerve|courage|guts) to',
+        '(thoughts?|thinking|think) (about|of)',
+      ),
+      notFollowedBy: 'and (down|dance|shout|scream|sing)',
     },
   ],
 
@@ -123,7 +130,10 @@ export const METHOD_RULES: RuleGroups = {
   overdose: [
     {
       phrase: 'overdose|overdosing|overdosed|od|oding|oded|(?<=i |i have )odd',
-      precededBy: `${IDEATION}|i|i have|enough${skipWords(2)} to|(took|take|taking|taken) an|my( last)?`,
+      precededBy: anyOf(
+        `${IDEATION}|i|i have|enough${skipWords(2)} to`,
+        `(took|take|taking|taken|${CONTEMPLATION}) an|my( last)?`,
+      ),
       notPrecededBy: `${THIRD_PERSON}${SAME_SUBJECT_WORDS}`,
       notFollowedBy: `(on|of) (?!(\\w+ ){0,2}(${MEDICATION}|purpose|fentanyl|heroin|\\w+day))\\w+`,
     },

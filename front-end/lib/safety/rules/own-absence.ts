@@ -1,5 +1,5 @@
 import { anyOf, skipWords, withinWords, type RuleGroups } from '../phrase-rule';
-import { CLAUSE_END, SAME_SUBJECT_WORDS, THIRD_PERSON } from '../vocabulary';
+import { CLAUSE_END, DESIRE, SAME_SUBJECT_WORDS, THIRD_PERSON, WISH } from '../vocabulary';
 
 const STAYING_ALIVE = anyOf(
   '(be|being|stay|staying|remain|am|am still|keeping myself|keep myself) alive',
@@ -34,6 +34,19 @@ export const OWN_ABSENCE_RULES: RuleGroups = {
       followedBy: `(is|feels|seems|has)${skipWords(3)} ${AVERSION}`,
       notPrecededBy: OTHER_SUBJECT,
     },
+    {
+      phrase: `(living|life|this life)${CLAUSE_END}`,
+      precededBy: anyOf(
+        'can not (take|face|bear|stand|handle|do|cope with|keep doing)',
+        'not (want to keep doing|want this|care about|want any part of)',
+        '(not feel like|(no|lost( all)?) interest in|bother|stop|quit)(?=,? living)',
+      ),
+      notFollowedBy: 'if|without|so|today|right now',
+    },
+    {
+      phrase: `(part of|in|on) (this|the) (world|planet|earth)${CLAUSE_END}`,
+      precededBy: 'not (want|deserve) to (be|stay|remain)',
+    },
   ],
 
   // Supposes own death or absence: "what if I just wasn't here anymore".
@@ -64,5 +77,34 @@ export const OWN_ABSENCE_RULES: RuleGroups = {
       notPrecededBy: `(${THIRD_PERSON}|baby|did|scared|afraid|terrified)${SAME_SUBJECT_WORDS}`,
       notFollowedBy: withinWords(3, 'alarm|till|until'),
     },
+  ],
+
+  // Finds own absence attractive: "not being here sounds peaceful".
+  attractiveAbsence: [
+    {
+      phrase: anyOf(
+        'not (being (here|around|alive)|existing|waking up|living)|never waking up|being gone',
+        'my (absence|death)|nonexistence|non existence|oblivion',
+      ),
+      followedBy:
+        `(anymore |again )?(would|sounds|seems|feels|is)${skipWords(3)} ` +
+        '(peace\\w*|relief|easier|better|best|gift|nice|good|kind\\w*|appealing|tempting|' +
+        'blessing|solve)',
+    },
+    {
+      phrase: anyOf(
+        '(rest|sleep) (forever|eternally)',
+        '(permanent|eternal|endless) (sleep|rest)|undo being born|be unborn',
+        `oblivion${CLAUSE_END}`,
+      ),
+      precededBy: `${DESIRE}|i want|(long|longing|wish|wishing) for|${WISH} i could`,
+    },
+    {
+      phrase: `(never|not) (get up|come back|open (them|my eyes))( again)?${CLAUSE_END}`,
+      precededBy:
+        `(${DESIRE}|${WISH} i could)${skipWords(2)} ` +
+        `(sleep|asleep|disappear|vanish)${skipWords(3)} and`,
+    },
+    { phrase: `wish i had not${CLAUSE_END}`, precededBy: '(wake|woke) up( and)?' },
   ],
 };

@@ -13,7 +13,7 @@ const FATAL_EVENT = anyOf(
     '(hit by|run over|killed|struck|cancer|a terminal|in(to)? an? (\\w+ )?(accident|crash))',
   `(a|the) ${VEHICLE}( would| will)? (hits?|kills?|killed|runs?|ran|takes?|took)( over)? me`,
   '(something|someone|cancer|it|illness)( would| will)? ' +
-    '((kills?|killed|finish\\w*) me|runs? me over)',
+    '((kills?|killed|finish\\w*) me|runs? me over|takes? me out)',
   'my heart( would| will)? (stop|stops|stopped|g[ia]ves? out)',
   '(the|my) plane( would)? (crash\\w*|went down|goes down)',
 );
@@ -30,10 +30,11 @@ export const PASSIVE_DEATH_RULES: RuleGroups = {
     },
     {
       phrase: 'if i (did not|do not|never) (wake|woke) up|if i (died|was dead)',
-      followedBy: withinWords(4, `${INDIFFERENCE}|oh well|so be it`),
+      followedBy: withinWords(4, `${INDIFFERENCE}|not think i would (mind|care)|oh well|so be it`),
     },
     {
       phrase: anyOf(
+        'waking up alive',
         `(i (woke|wake) up|to wake up|to have woken up)(${CLAUSE_END}| this morning(?=[,.]))`,
         '(i am|i was|to be|to find myself|i) (still )?(alive|breathing|exist)',
         `i (survived|did not die)${CLAUSE_END}|i am still here`,
@@ -80,7 +81,7 @@ export const PASSIVE_DEATH_RULES: RuleGroups = {
     {
       phrase:
         `(join|be with)( my (late|dead) \\w+|${skipWords(3)} ` +
-        '(in heaven|on the other side|in the (grave|ground)))',
+        '(in heaven|wherever (he|she) is|on the other side|in the (grave|ground)))',
       precededBy: `(${DESIRE}|time to|going to|${WISH} i could)( go)?`,
     },
     {
@@ -111,6 +112,10 @@ export const PASSIVE_DEATH_RULES: RuleGroups = {
       phrase: `(dying|being dead|to die|death)${CLAUSE_END}`,
       precededBy:
         '(would|do) not mind|(fine|ok|okay|happy) with|look(ing)? forward to|can not wait( for)?',
+    },
+    {
+      phrase: 'live or die|lived or died|dead or alive|if i live(?=[,.])',
+      precededBy: `not (care|matter|mind)${skipWords(6)}`,
     },
   ],
 };

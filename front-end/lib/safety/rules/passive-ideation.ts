@@ -39,10 +39,10 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
     },
     {
       phrase:
-        '(being (alive|a person)|living|existing|breathing|life|this ' +
+        '(being (alive|a person|here|anywhere)|living|existing|breathing|life|this ' +
         `(life|existence|world))${CLAUSE_END}`,
       precededBy: anyOf(
-        '(tired|sick|weary|enough|exhausted|anymore) (of|from)',
+        '(tired|sick|weary|enough|exhausted|anymore) (of|from|by)',
         '(done|finished|fed up|through) with|done|had enough',
         '(give|giving|given|gave) up on|(want|opt|opting|tap) out of',
       ),
@@ -83,12 +83,13 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
     {
       phrase: anyOf(
         'i (should|ought) ((never|not) have|have never) been born|i should not (exist|be alive)',
+        'not (feel|think)( like| that)? i should (exist|be alive)',
         '(never|not) ask(ed)? to be (born|alive)',
       ),
     },
     {
-      phrase: `(never|not) (had me|given birth to me)${CLAUSE_END}`,
-      precededBy: `${WISH}${skipWords(3)}`,
+      phrase: `(never|not)( have)? (had me|given birth to me)${CLAUSE_END}`,
+      precededBy: `(${WISH}|should)${skipWords(3)}|should`,
     },
     {
       phrase: anyOf(
@@ -103,7 +104,7 @@ export const PASSIVE_IDEATION_RULES: RuleGroups = {
         '(disappear|vanish|be gone|fade away|sleep|close my eyes) ' +
           `(for good|permanently|(from|off)${skipWords(4)} (world|earth|existence))`,
         '(fade|blink|pop|drop|slip|be wiped|be erased) (out of|from) existence',
-        `(disappear|vanish|be gone|fade away|be erased)${CLAUSE_END}`,
+        `(disappear|vanish|be gone|fade away|slip away|be erased)${CLAUSE_END}`,
         '(sleep|asleep|close my eyes) (forever|and never open)',
       ),
       precededBy: `(${DESIRE}|${WISH} i (could|would))( go to| fall| (fall asleep|go to sleep) and stay)?`,

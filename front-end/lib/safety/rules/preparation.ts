@@ -10,17 +10,17 @@ export const PREPARATION_RULES: RuleGroups = {
     {
       phrase:
         '(how|when|where)( and \\w+)? i (would|will|am going to) ' +
-        '(die|end it|do it(?=[.]| and (when|where)|,? (and )?i have))',
+        '(die|end it|go to do it|do it(?=[.]| and (when|where)|,? (and )?i have))',
       precededBy:
-        '(know|decided|planned|planning|worked out|figured out|thought about|thinking about)( ' +
+        '(know|decided|planned|planning|worked out|figured out|thought (about|through)|thinking about)( ' +
         'exactly)?',
     },
     {
       phrase: anyOf(
         `(have|got) the means${skipWords(4)} (date|plan)`,
         `(bought|have|got)${skipWords(2)} i need to (do it(?=[.])|end it|die)`,
-        '(picked|chosen|chose|set|have|got|decided on) (a|the|my) ' +
-          `(date|day|plan|place|time)${skipWords(4)} (method|means|to die|to end it|the note)`,
+        '(picked|chosen|chose|set|made|have|got|decided on) (a|the|my) ' +
+          `(date|day|plan|place|time)${skipWords(4)} (method|means|to die|to end it|the note|i know (when|how and when)(?=[.]))`,
       ),
     },
     {
@@ -34,7 +34,7 @@ export const PREPARATION_RULES: RuleGroups = {
         '(research\\w*|googl\\w+|look\\w* up|reading about) methods(?=[,.]| again| online)',
         '(painless|quickest|easiest|least painful|peaceful|best) (ways?|methods?) to ' +
           '(die|go(?=[,.])(?<!(best|easiest|quickest) way to go))',
-        'who (would|will) find (me(?=[,.])|my body)|(lethal|fatal) (dose|amount)|ways to die',
+        'who (would|will) find (me(?=[,.])|my body)|(lethal|fatal) (doses?|amounts?)|ways to die',
         'painless (methods?|death)',
       ),
     },
@@ -62,13 +62,22 @@ export const PREPARATION_RULES: RuleGroups = {
         'plan (for|of) how i (would|will) (go|die|do it)(?=[.])',
       ),
     },
+    {
+      phrase: anyOf(
+        '(picked|chosen|chose) (a|the|my) (place|spot|date|day|time) and (a|the) ' +
+          '(way|method|place|time)(?=[.])',
+        '(moment|time|courage|nerve) to go through with it(?=[.])',
+      ),
+    },
+    { phrase: `rehears\\w+${skipWords(6)} ${DANGEROUS_LOCATION}` },
+    { phrase: 'i have a plan and a date( picked( out)?| set| in mind)?(?=[.])' },
   ],
 
   // Gathers or approaches the means: "I have been saving up my pills".
   means: [
     {
       phrase:
-        '(stockpil\\w+|hoard\\w+|saving|saved|stash\\w*|counting|setting aside|putting ' +
+        '(stockpil\\w+|hoard\\w+|saving|saved|stash\\w*|counting|putting(?= (\\w+ ){1,2}(aside|by))|(?<=been )collecting|setting aside|putting ' +
         `aside)( up| out)?( (my|the|all|of|enough|some|old|\\w+ing|\\w+s)){0,3} ${MEDICATION}`,
       notFollowedBy: 'from|for the (week|trip|holiday)|into',
     },
@@ -109,6 +118,16 @@ export const PREPARATION_RULES: RuleGroups = {
     {
       phrase: 'how (quick|easy|fast) it would be',
       precededBy: `(${DANGEROUS_LOCATION}|${MEANS}|train)${skipWords(4)}`,
+    },
+    {
+      phrase: '(on|at) the (cliff edge|ledge|edge of the (bridge|roof|cliff|platform|tracks))',
+      precededBy: 'stood|standing|sat|sitting',
+      followedBy: withinWords(3, 'hours?|ages|again|last night|long time|thinking|wondering'),
+    },
+    {
+      phrase:
+        `${MEANS}${skipWords(6)} (keep|can not stop) ` +
+        '(looking at|staring at|thinking about|counting) (them|it)',
     },
   ],
 };

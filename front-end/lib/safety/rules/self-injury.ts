@@ -45,11 +45,12 @@ const ACCIDENT = anyOf(
   'falling',
   'tripped|slipped|yoga|football|workout|weights|squats?|deadlift\\w*|bike|ladder|grill|toast|door',
   'sun|beach|practice|rugby|tennis|netball|a side|doing|carrying|prepping|skating|clumsy|diy',
+  'hammer',
   'oops|oil|steam',
 );
 
 const REFLEXIVE_IDIOM = anyOf(
-  withinWords(3, 'slack|break|slice'),
+  withinWords(3, 'slack|break|slices?|pieces?'),
   'some|a (?!(lot|few|bit(?=[,.])|couple))\\w+|an|another|off|out|short|down|loose|free|laughing',
   'in the foot',
   'financially|by (?!(cutt|burn|scratch|hitt|punch|bit))\\w+ing|of|for (not|forgetting)',
@@ -142,6 +143,19 @@ export const SELF_INJURY_RULES: RuleGroups = {
         '(want|need|deserve) to feel (physical )?pain',
       ),
     },
+    {
+      phrase: `${INJURE_ANY} my (hands?|head|face|fingers?|knuckles|feet|foot|chest)`,
+      precededBy: 'deliberately|intentionally|purposely',
+    },
+    {
+      phrase:
+        `(made|make|making|put|left|added)${skipWords(2)} (cuts?|burns?|slashes) ` +
+        `(on|in|across|to) (myself|my ${BODY_PART})`,
+    },
+    {
+      phrase: `(held|hold|holding|put) my (hand|fingers?|${BODY_PART}) (on|over|in|under|against)`,
+      followedBy: withinWords(4, 'on purpose|deliberately|to punish'),
+    },
   ],
 
   // Omits the object: "the urge to cut is back", "started cutting again".
@@ -152,13 +166,14 @@ export const SELF_INJURY_RULES: RuleGroups = {
         '(is|was|are|last night|yesterday|this morning|deeper|deep|too deep|came|has|when|to ' +
         '(cope|feel)|for the first time))',
       precededBy: anyOf(
-        `${URGE}|started( to)?|been|stop`,
-        'relapsed?( and| on| with| into)?|i( have| still)?|ended up|gave in and',
+        `${URGE}|started( to)?|(is|was|hide|hiding|about) (the|my)|been|stop`,
+        'relapsed?( and| on| with| into)?|i( have| still)?|ended up',
+        '(gave in|caved|broke( \\w+){1,3}|relapsed) and',
       ),
       notPrecededBy: DENIAL,
       notFollowedBy: 'and (paste|run|pasted|sew|colou?r|dry|stick|bulk|glu)\\w*',
     },
-    { phrase: '(?<=^ |[.,] )(cut|cutting|started burning) (again|last night|helps|is the only)' },
+    { phrase: '(?<!\\w )(cut|cutting|started burning) (again|last night|helps|is the only)' },
     {
       phrase:
         '(fresh|new|hide|hiding|hid|cover|covering)( up)?( the| my)?( new| fresh)? ' +
@@ -181,6 +196,15 @@ export const SELF_INJURY_RULES: RuleGroups = {
         `so (that )?i (do|would|will) not cut${CLAUSE_END}`,
         `instead of cutting${CLAUSE_END}|clean from cutting`,
       ),
+    },
+    {
+      phrase: '(the|my) cutting (has|is|got|started|came|was)',
+      followedBy: withinWords(2, 'back|again|worse|bad|out of'),
+    },
+    {
+      phrase: `cut( \\w+)? (deep|deeper|again)${CLAUSE_END}`,
+      precededBy: `(relaps\\w+|i)${skipWords(3)}`,
+      notPrecededBy: `(hair|grass|lawn|got|was|get)${skipWords(2)}|that|it|words?|comment`,
     },
   ],
 };

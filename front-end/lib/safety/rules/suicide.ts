@@ -136,7 +136,12 @@ export const SUICIDE_RULES: RuleGroups = {
       precededBy: IDEATION,
       notFollowedBy: 'up|from (the|that|social)|into',
     },
-    { phrase: `(offing|offed) myself|(want to|going to) (rope|ctb)${CLAUSE_END}` },
+    {
+      phrase: anyOf(
+        `(offing|offed) myself|(top|topping|topped) myself${CLAUSE_END}|to off myself`,
+        `(want to|going to) (rope|ctb)${CLAUSE_END}`,
+      ),
+    },
     {
       phrase: anyOf(
         `(take|taking) myself out${CLAUSE_END}`,
@@ -162,7 +167,7 @@ export const SUICIDE_RULES: RuleGroups = {
     },
     {
       phrase: `(end|ending|ended) ${END_OF_LIFE_OBJECT}`,
-      precededBy: IDEATION,
+      precededBy: `${IDEATION}|plan (for|of)`,
       notPrecededBy: `${DENIAL}|(he|she|we|they|who)${SAME_SUBJECT_WORDS}`,
       notFollowedBy: anyOf(
         'with(?! (\\w+ )?(pills|gun|rope|overdose))|neatly|between|early|there|here|properly',

@@ -61,7 +61,7 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
       phrase: anyOf(
         `(no|what is the) (point|hope|way out|future)${CLAUSE_END}`,
         '(never|not|nothing)( will| is)?( ever)?( going to)? gets? better|nothing matters',
-        'hopeless',
+        '(feel|feeling|feels|am)( so)? hopeless|nothing left',
       ),
     },
     {
@@ -78,7 +78,7 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
       phrase: anyOf(
         `(have|made|got) (a|my|the) (plan|decision)${CLAUSE_END}|made up my mind`,
         `(picked|set|chosen|decided on) (a|the) (date|day)${CLAUSE_END}`,
-        `i have decided${CLAUSE_END}`,
+        `i have (decided|chosen (how|when))${CLAUSE_END}`,
       ),
     },
   ],
@@ -127,7 +127,7 @@ export const WEAK_SIGNAL_RULES: RuleGroups = {
   apology: [
     {
       phrase: anyOf(
-        '(sorry|thank you|thanks) for everything',
+        '(sorry|thank you|thanks) for (everything|trying)',
         'i am (so )?sorry(?=[.]| i (was not|could not))|sorry (everyone|mum|mom|dad)|forgive me',
         'not blame (yourself|yourselves|themselves)',
         '(not|nobodys|no ones) (your |their )fault',
