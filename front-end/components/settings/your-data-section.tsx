@@ -1,0 +1,17 @@
+import { DeleteAccountRow } from '@/components/account/delete-account-row';
+import { DeleteDataRow } from '@/components/account/delete-data-row';
+import { CardList } from '@/components/base/card';
+import { Section } from '@/components/base/section';
+import { useSettings } from '@/hooks/queries/use-settings';
+
+export function YourDataSection() {
+  const { sessionState } = useSettings().session;
+  return (
+    <Section title="Your data">
+      <CardList>
+        <DeleteDataRow />
+        {sessionState === 'signed_in' && <DeleteAccountRow />}
+      </CardList>
+    </Section>
+  );
+}
