@@ -25,9 +25,6 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
             database = Database(settings)
             stack.push_async_callback(database.engine.dispose)
 
-            model_client = ModelClient(settings)
-            stack.push_async_callback(model_client.aclose)
-
             change_listener = ChangeListener(database)
             stack.callback(asyncio.create_task(change_listener.listen_forever()).cancel)
 
@@ -40,7 +37,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
 
             yield {
                 "context": AppContext(settings, database, mailer),
-                "model_client": model_client,
+                "model_client": ModelClient(settings),
                 "change_listener": change_listener,
             }
 

@@ -12,13 +12,22 @@ from app.shared.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_SECONDS = 30
 
-# SQLAlchemy does not wrap what asyncpg raises while it connects.
-CONNECTION_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, exc.TimeoutError)
+# SQLAlchemy does not wrap what asyncpg raises while it connects, or its internal errors.
+CONNECTION_ERRORS = (
+    OSError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    exc.TimeoutError,
+)
+# The SQLSTATE classes of a connection exception and of a server shutdown.
+CONNECTION_SQLSTATE_PREFIXES = ("08", "57P")
 
 
 def is_connection_error(error: Exception) -> bool:
     if isinstance(error, exc.DBAPIError):
-        return error.connection_invalidated
+        sqlstate = str(getattr(error.orig, "sqlstate", ""))
+        return error.connection_invalidated or sqlstate.startswith(CONNECTION_SQLSTATE_PREFIXES)
     return isinstance(error, CONNECTION_ERRORS)
 
 

@@ -4,9 +4,8 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlmodel import Field, SQLModel, case, col, update
+from sqlmodel import Field, SQLModel, col, text, update
 
 from app.shared.clock import get_current_time
 from app.shared.errors import ApiError, ErrorCode
@@ -21,6 +20,17 @@ class RateLimitCounter(SQLModel, table=True):
     expires_at: datetime
 
 
+# Textual, because SQLAlchemy compiles its own ON CONFLICT construct again on every execution.
+INCREMENT_COUNTER = text("""
+    INSERT INTO rate_limit_counters AS old (subject, scope, request_count, expires_at)
+    VALUES (:subject, :scope, 1, :window_end)
+    ON CONFLICT (subject, scope) DO UPDATE SET
+        request_count = CASE WHEN old.expires_at > :now THEN old.request_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN old.expires_at > :now THEN old.expires_at ELSE :window_end END
+    RETURNING request_count, expires_at
+""")
+
+
 @dataclass(frozen=True)
 class RateLimit:
     scope: str
@@ -30,22 +40,9 @@ class RateLimit:
 
 async def consume_rate_limit(connection: AsyncConnection, limit: RateLimit, subject: str) -> None:
     now = get_current_time()
-    request_count, expires_at = (
-        col(RateLimitCounter.request_count),
-        col(RateLimitCounter.expires_at),
-    )
-    is_expired = expires_at <= now
     result = await connection.execute(
-        insert(RateLimitCounter)
-        .values(subject=subject, scope=limit.scope, request_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=["subject", "scope"],
-            set_={
-                "request_count": case((is_expired, 1), else_=request_count + 1),
-                "expires_at": case((is_expired, now + limit.window), else_=expires_at),
-            },
-        )
-        .returning(request_count, expires_at)
+        INCREMENT_COUNTER,
+        {"subject": subject, "scope": limit.scope, "now": now, "window_end": now + limit.window},
     )
     counter = result.one()
     if counter.request_count > limit.max_request_count:

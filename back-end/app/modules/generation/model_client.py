@@ -45,18 +45,7 @@ def parse_output(response_body: bytes, output_type: type[OutputT]) -> OutputT:
 class ModelClient:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
-        api_key = settings.model_api_key
-        self._http_client = httpx.AsyncClient(
-            base_url=str(settings.model_base_url or ""),
-            headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else None,
-            # httpx times each read separately, so _post_completion sets one overall deadline.
-            timeout=None,
-            # With the default of 100 connections, slow calls would queue behind each other.
-            limits=httpx.Limits(max_connections=None, max_keepalive_connections=20),
-        )
-
-    async def aclose(self) -> None:
-        await self._http_client.aclose()
+        self._tls_context = httpx.create_ssl_context()
 
     async def generate_output(
         self, account_id: UUID, prompt: Prompt, output_type: type[OutputT]
@@ -80,8 +69,11 @@ class ModelClient:
 
     async def _post_completion(self, body: dict[str, object]) -> bytes:
         try:
-            async with asyncio.timeout(self._settings.model_timeout_seconds):
-                response = await self._http_client.post("chat/completions", json=body)
+            async with (
+                asyncio.timeout(self._settings.model_timeout_seconds),
+                self._create_http_client() as http_client,
+            ):
+                response = await http_client.post("chat/completions", json=body)
         except (httpx.HTTPError, TimeoutError) as error:
             message = f"The model request failed with {type(error).__name__}"
             raise ApiError(ErrorCode.MODEL_UNAVAILABLE, message) from error
@@ -89,6 +81,17 @@ class ModelClient:
             message = f"The model server returned status {response.status_code}"
             raise ApiError(ErrorCode.MODEL_UNAVAILABLE, message)
         return response.content
+
+    def _create_http_client(self) -> httpx.AsyncClient:
+        """One client per call: a shared pool scans all of its connections on every request."""
+        api_key = self._settings.model_api_key
+        return httpx.AsyncClient(
+            base_url=str(self._settings.model_base_url),
+            headers={"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else None,
+            verify=self._tls_context,
+            # httpx times each read separately, so _post_completion sets one overall deadline.
+            timeout=None,
+        )
 
 
 async def get_model_client(request: Request) -> ModelClient:
