@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
@@ -7,7 +8,6 @@ import { ListRow } from '@/components/base/list-row';
 import { Section } from '@/components/base/section';
 import { Palette, Space } from '@/constants/theme';
 import { NOT_MEDICAL_NOTICE } from '@/content/labels';
-import { version } from '@/package.json';
 
 export function AboutSection() {
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export function AboutSection() {
           {NOT_MEDICAL_NOTICE}
         </AppText>
         <AppText variant="caption" color={Palette.muted} isCentered>
-          Morrow {version}
+          Morrow {Constants.expoConfig?.version}
         </AppText>
       </View>
     </Section>
