@@ -1,7 +1,8 @@
 import { getMonthRange, listDates, parseDate } from '@/lib/day/dates';
 import type { DateString } from '@/types/journal';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
+const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 
 /**
  * Returns the weeks of a month as rows of 7 cells. A cell outside the month is null.
@@ -23,4 +24,12 @@ export function buildMonthGrid(
         dates[rowIndex * DAYS_PER_WEEK + columnIndex - leadingCellCount] ?? null,
     ),
   );
+}
+
+/** Returns the initial of each column of `buildMonthGrid`. */
+export function listWeekdayInitials(firstWeekdayIndex: number): string[] {
+  return [
+    ...WEEKDAY_INITIALS.slice(firstWeekdayIndex),
+    ...WEEKDAY_INITIALS.slice(0, firstWeekdayIndex),
+  ];
 }

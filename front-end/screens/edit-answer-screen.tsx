@@ -1,0 +1,103 @@
+import { Share, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/base/app-text';
+import { Button } from '@/components/base/button';
+import { Notice } from '@/components/base/notice';
+import { ScreenFrame } from '@/components/base/screen';
+import { ScreenHeader } from '@/components/base/screen-header';
+import { RemovalSheet } from '@/components/day-detail/removal-sheet';
+import { AnswerField } from '@/components/day/answer-field';
+import { Sizes, Space } from '@/constants/theme';
+import { QUESTIONS } from '@/content/labels';
+import { showToast } from '@/hooks/feedback';
+import { useDay } from '@/hooks/queries/use-day';
+import { useAnswerEditor, type EditedAnswer } from '@/hooks/use-answer-editor';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { formatDayTitle } from '@/lib/calendar/calendar-labels';
+import { useJournalDate } from '@/stores/time-store';
+import type { ScreenProps } from '@/types/navigation';
+
+export function EditAnswerScreen({ route }: ScreenProps<'EditAnswer'>) {
+  const { date, field } = route.params;
+  const day = useDay(date);
+  if (day === undefined) return <ScreenFrame />;
+  return (
+    <AnswerEditor
+      key={`${date} ${field}`}
+      date={date}
+      field={field}
+      storedText={day && day[field]}
+    />
+  );
+}
+
+function shareText(message: string) {
+  Share.share({ message }).catch(() => showToast('Select the text to copy it instead.'));
+}
+
+function AnswerEditor(answer: EditedAnswer) {
+  const { control, text, exitGuard, isSaving, saveAnswer } = useAnswerEditor(answer);
+  const title = formatDayTitle(answer.date, useJournalDate());
+  const isShortWindow = useIsShortWindow();
+  const isDayDeleted = answer.storedText === null;
+
+  const footer = isDayDeleted ? (
+    <Button
+      label="Copy or share the text"
+      icon="share"
+      variant="secondary"
+      isDisabled={text === ''}
+      onPress={() => shareText(text)}
+    />
+  ) : (
+    <Button label="Save" isBusy={isSaving} onPress={saveAnswer} />
+  );
+
+  // The field fills the space above the keyboard and scrolls itself, which keeps the caret visible.
+  return (
+    <ScreenFrame footer={footer}>
+      <ScreenHeader title={title} exit="close" />
+      <View style={styles.content}>
+        {isDayDeleted ? (
+          <Notice message="This day was deleted on another device, so these words can't be saved here." />
+        ) : (
+          <AppText
+            variant={isShortWindow ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={1.3}
+          >
+            {QUESTIONS[answer.field]}
+          </AppText>
+        )}
+        <AnswerField
+          control={control}
+          name={answer.field}
+          autoFocus
+          placeholder="In your own words"
+          containerStyle={styles.fill}
+          style={styles.fill}
+        />
+      </View>
+      {exitGuard.isExitPending && (
+        <RemovalSheet
+          title="Leave without saving?"
+          description="What you just wrote won't be kept."
+          confirmLabel="Discard changes"
+          cancelLabel="Keep editing"
+          onConfirm={exitGuard.confirmExit}
+          onCancel={exitGuard.cancelExit}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    gap: Space.md,
+    paddingBottom: Space.xs,
+    paddingHorizontal: Sizes.screenMargin,
+  },
+  fill: { flex: 1 },
+});
