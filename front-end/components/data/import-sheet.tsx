@@ -2,11 +2,11 @@ import { Button } from '@/components/base/button';
 import { Notice } from '@/components/base/notice';
 import { Sheet } from '@/components/base/sheet';
 import { useImportJournal } from '@/hooks/mutations/use-import-journal';
-import { formatMonth } from '@/lib/day/dates';
 import { describeImportError } from '@/lib/export/describe-import-error';
 import type { ImportPreview } from '@/lib/export/preview-import';
+import { formatPeriodRange } from '@/lib/recap/periods';
 import { formatCount } from '@/lib/text/format-count';
-import type { DateRange } from '@/types/journal';
+import { useJournalDate } from '@/stores/time-store';
 
 import { FileSummaryCard } from './file-summary-card';
 
@@ -16,11 +16,6 @@ interface ImportSheetProps {
   error: Error | null;
   onPickAnotherFile(): void;
   onClose(): void;
-}
-
-/** Examples: `January 2027`, `March 2017 – January 2027`. */
-function formatMonthRange({ startDate, endDate }: DateRange): string {
-  return [...new Set([formatMonth(startDate), formatMonth(endDate)])].join(' – ');
 }
 
 function describeAddition({ file, newDayCount }: ImportPreview): string {
@@ -33,6 +28,7 @@ function describeAddition({ file, newDayCount }: ImportPreview): string {
 /** Every branch returns a `Sheet` at its root, so one sheet stays open across the states. */
 export function ImportSheet({ preview, error, onPickAnotherFile, onClose }: ImportSheetProps) {
   const { importJournal, isImporting, hasFailed, progress } = useImportJournal(onClose);
+  const journalDate = useJournalDate();
   const retryButtons = (
     <>
       <Button label="Choose another file" onPress={onPickAnotherFile} />
@@ -88,7 +84,7 @@ export function ImportSheet({ preview, error, onPickAnotherFile, onClose }: Impo
       <FileSummaryCard
         icon="book-open"
         title={formatCount(newDayCount, 'new day')}
-        detail={formatMonthRange(newDateRange)}
+        detail={formatPeriodRange('month', newDateRange, journalDate)}
         progress={isImporting ? { accessibilityLabel: 'Importing', fraction: progress } : undefined}
       />
       {hasFailed && (

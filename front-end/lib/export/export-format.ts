@@ -49,8 +49,13 @@ function createBoundedText(maxLength: number) {
 
 export const dateSchema = z.iso.date().check(z.refine(hasSupportedYear));
 
+/** Accepts the forms that other tools write: a space for `T`, and an offset without a colon. */
+function normalizeTimestamp(timestamp: string): string {
+  return timestamp.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 export const timestampSchema = z.pipe(
-  z.iso.datetime({ offset: true }),
+  z.string().check(z.overwrite(normalizeTimestamp), z.iso.datetime({ offset: true })),
   z.pipe(
     z.transform((timestamp: string) => new Date(timestamp).toISOString()),
     z.string().check(z.refine(hasSupportedYear)),

@@ -1,13 +1,8 @@
-import { addDays, getMonthRange, getWeekStart, listDates } from '@/lib/day/dates';
-import type { DateRange, Recap } from '@/types/journal';
+import { listDates } from '@/lib/day/dates';
+import { getPeriodRange, MIN_DAY_COUNTS } from '@/lib/recap/periods';
+import type { Recap } from '@/types/journal';
 
 import type { DaySelection } from './select-new-days';
-
-function getExpectedRange({ kind, periodStart }: Recap): DateRange {
-  if (kind === 'month') return getMonthRange(periodStart);
-  const startDate = getWeekStart(periodStart);
-  return { startDate, endDate: addDays(startDate, 6) };
-}
 
 /**
  * Keeps a recap only if its period will hold exactly the days that it was written from.
@@ -20,7 +15,7 @@ export function selectImportableRecaps(
   const newDaysByDate = new Map(newDays.map((day) => [day.date, day]));
 
   return recaps.filter((recap) => {
-    const range = getExpectedRange(recap);
+    const range = getPeriodRange(recap.kind, recap.periodStart);
     if (recap.periodStart !== range.startDate || recap.periodEnd !== range.endDate) return false;
 
     const dates = listDates(range);
@@ -30,7 +25,9 @@ export function selectImportableRecaps(
     const days = dates.flatMap((date) => newDaysByDate.get(date) ?? []);
     const doneTasks = days.flatMap((day) => day.tasks).filter((task) => task.outcome === 'done');
     return (
-      days.length > 0 && days.length === recap.daysCheckedIn && doneTasks.length === recap.tasksDone
+      days.length >= MIN_DAY_COUNTS[recap.kind] &&
+      days.length === recap.daysCheckedIn &&
+      doneTasks.length === recap.tasksDone
     );
   });
 }
