@@ -1,0 +1,21 @@
+import type { SqlConnection } from '@/types/database';
+
+/** Deletes everything that the user wrote: days with their tasks, recaps and drafts. */
+export function deleteEntries(connection: SqlConnection): Promise<void> {
+  return connection.execAsync(
+    'DELETE FROM days; DELETE FROM recaps; DELETE FROM morning_draft; DELETE FROM evening_drafts;',
+  );
+}
+
+/** Returns each table to its state after a new install. */
+export async function deleteAllRows(connection: SqlConnection): Promise<void> {
+  await deleteEntries(connection);
+  await connection.execAsync(`
+    DELETE FROM profile; DELETE FROM device_settings;
+    REPLACE INTO sync_metadata (singleton) VALUES (1);`);
+}
+
+/** Deleted text stays in the write-ahead log until this runs. It fails inside a transaction. */
+export function truncateWriteAheadLog(connection: SqlConnection): Promise<void> {
+  return connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+}
