@@ -61,9 +61,8 @@ function DayDetail({ navigation, route }: ScreenProps<'DayDetail'>) {
       {day && isConfirming && (
         <RemovalSheet
           title="Delete this day?"
-          description={`The answers, tasks and reflection of ${title} are removed from your journal, on every device. This can't be undone.`}
+          description={`The answers, tasks and reflection of ${title} will be removed from your journal. This can't be undone.`}
           confirmLabel="Delete day"
-          cancelLabel="Keep it"
           isBusy={deletion.isPending}
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}

@@ -3,11 +3,12 @@ import { Share, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
 import { Notice } from '@/components/base/notice';
-import { ScreenFrame } from '@/components/base/screen';
+import { ScreenFrame, useContentStyle } from '@/components/base/screen';
 import { ScreenHeader } from '@/components/base/screen-header';
-import { RemovalSheet } from '@/components/day-detail/removal-sheet';
+import { Sheet } from '@/components/base/sheet';
+import { TextButton } from '@/components/base/text-button';
 import { AnswerField } from '@/components/day/answer-field';
-import { Sizes, Space } from '@/constants/theme';
+import { Space } from '@/constants/theme';
 import { QUESTIONS } from '@/content/labels';
 import { showToast } from '@/hooks/feedback';
 import { useDay } from '@/hooks/queries/use-day';
@@ -40,7 +41,12 @@ function AnswerEditor(answer: EditedAnswer) {
   const title = formatDayTitle(answer.date, useJournalDate());
   const isShortWindow = useIsShortWindow();
   const isDayDeleted = answer.storedText === null;
+  const contentStyle = useContentStyle();
 
+  // On a short phone, a footer above the keyboard would leave the field two lines.
+  const headerAction = isShortWindow && !isDayDeleted && (
+    <TextButton label="Save" isDisabled={isSaving} onPress={saveAnswer} />
+  );
   const footer = isDayDeleted ? (
     <Button
       label="Copy or share the text"
@@ -50,14 +56,14 @@ function AnswerEditor(answer: EditedAnswer) {
       onPress={() => shareText(text)}
     />
   ) : (
-    <Button label="Save" isBusy={isSaving} onPress={saveAnswer} />
+    !isShortWindow && <Button label="Save" isBusy={isSaving} onPress={saveAnswer} />
   );
 
   // The field fills the space above the keyboard and scrolls itself, which keeps the caret visible.
   return (
     <ScreenFrame footer={footer}>
-      <ScreenHeader title={title} exit="close" />
-      <View style={styles.content}>
+      <ScreenHeader title={title} exit="close" accessory={headerAction} />
+      <View style={[contentStyle, styles.fill, footer && styles.contentAboveFooter]}>
         {isDayDeleted ? (
           <Notice message="This day was deleted on another device, so these words can't be saved here." />
         ) : (
@@ -79,25 +85,20 @@ function AnswerEditor(answer: EditedAnswer) {
         />
       </View>
       {exitGuard.isExitPending && (
-        <RemovalSheet
+        <Sheet
           title="Leave without saving?"
           description="What you just wrote won't be kept."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
-          onConfirm={exitGuard.confirmExit}
-          onCancel={exitGuard.cancelExit}
-        />
+          onClose={exitGuard.cancelExit}
+        >
+          <Button label="Keep editing" onPress={exitGuard.cancelExit} />
+          <Button label="Discard changes" variant="secondary" onPress={exitGuard.confirmExit} />
+        </Sheet>
       )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    gap: Space.md,
-    paddingBottom: Space.xs,
-    paddingHorizontal: Sizes.screenMargin,
-  },
   fill: { flex: 1 },
+  contentAboveFooter: { paddingBottom: Space.xs },
 });

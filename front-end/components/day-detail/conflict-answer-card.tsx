@@ -51,7 +51,6 @@ export function ConflictAnswerCard({ date, answer }: { date: DateString; answer:
           title="Dismiss this version?"
           description="These words are removed for good. Your current answer stays as it is."
           confirmLabel="Remove it"
-          cancelLabel="Keep it"
           isBusy={dismissal.isPending}
           onConfirm={() => dismissal.mutate({ date, ...answer })}
           onCancel={() => setIsConfirming(false)}

@@ -30,7 +30,7 @@ export function EmptyDay({ date, wasDeleted }: { date: DateString; wasDeleted: b
       <EmptyState
         icon="sunrise"
         title="No check-in yet"
-        message="Two questions, about two minutes. Any time today is fine."
+        message="It takes about two minutes, and any time today is fine."
       >
         {morningButton}
       </EmptyState>

@@ -5,8 +5,7 @@ interface RemovalSheetProps {
   title: string;
   description: string;
   confirmLabel: string;
-  cancelLabel: string;
-  isBusy?: boolean;
+  isBusy: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -16,15 +15,14 @@ export function RemovalSheet({
   title,
   description,
   confirmLabel,
-  cancelLabel,
-  isBusy = false,
+  isBusy,
   onConfirm,
   onCancel,
 }: RemovalSheetProps) {
   return (
     <Sheet title={title} description={description} isLocked={isBusy} onClose={onCancel}>
       <Button label={confirmLabel} variant="destructive" isBusy={isBusy} onPress={onConfirm} />
-      <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
+      <Button label="Keep it" variant="secondary" isDisabled={isBusy} onPress={onCancel} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { extractSnippet, markMatches } from '../mark-matches';
 import { containsTerm, parseSearchTerms } from '../search-terms';
