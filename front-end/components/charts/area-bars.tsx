@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { AreaColors, Palette, Radii, Space } from '@/constants/theme';
+import type { AreaCount } from '@/db/task-counts';
 import { formatCount } from '@/lib/text/format-count';
-import type { Area } from '@/types/journal';
 
 interface AreaBarsProps {
-  counts: { area: Area; doneCount: number }[];
+  counts: AreaCount[];
 }
 
 const ROW_HEIGHT = 28;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/base/button';
+import { ChipGroup } from '@/components/base/chip';
+import { EmptyState } from '@/components/base/empty-state';
+import { Screen } from '@/components/base/screen';
+import { TabHeader } from '@/components/base/tab-header';
+import { AreaBars } from '@/components/charts/area-bars';
+import { HealthPatterns } from '@/components/patterns/health-patterns';
+import { MoodCard } from '@/components/patterns/mood-card';
+import { CardNote, PatternCard } from '@/components/patterns/pattern-card';
+import { RangePager } from '@/components/patterns/range-pager';
+import { usePatterns } from '@/hooks/queries/use-patterns';
+import type { RangeKind } from '@/lib/patterns/pattern-range';
+import type { TabScreenProps } from '@/types/navigation';
+
+const RANGE_OPTIONS: { value: RangeKind; label: string }[] = [
+  { value: 'weeks', label: '4 weeks' },
+  { value: 'months', label: '3 months' },
+  { value: 'year', label: 'Year' },
+];
+
+export function PatternsScreen({ navigation }: TabScreenProps<'Patterns'>) {
+  const [kind, setKind] = useState<RangeKind>('weeks');
+  const [pageIndex, setPageIndex] = useState(0);
+  const patterns = usePatterns(kind, pageIndex);
+
+  function selectKind(selectedKind: RangeKind) {
+    setKind(selectedKind);
+    setPageIndex(0);
+  }
+
+  if (!patterns) return <Screen header={<TabHeader />} />;
+
+  if (patterns.firstDate === null) {
+    return (
+      <Screen header={<TabHeader />}>
+        <EmptyState
+          icon="bar-chart-2"
+          title="The shape of your days"
+          message="After a few mornings, you'll see how your mood moves and where your small things go. Nothing here is a score."
+        >
+          <Button label="Go to Today" onPress={() => navigation.navigate('Today')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={<TabHeader />}>
+      <ChipGroup
+        accessibilityLabel="Time range"
+        options={RANGE_OPTIONS}
+        value={kind}
+        onChange={selectKind}
+      />
+      <MoodCard
+        patterns={patterns}
+        pager={
+          <RangePager
+            pageIndex={pageIndex}
+            hasEarlierPage={patterns.firstDate < patterns.range.startDate}
+            onChange={setPageIndex}
+          />
+        }
+      />
+      <PatternCard title="Small things done">
+        {patterns.areaCounts.length > 0 ? (
+          <AreaBars counts={patterns.areaCounts} />
+        ) : (
+          <CardNote>Things you mark as done gather here, by area.</CardNote>
+        )}
+      </PatternCard>
+      <HealthPatterns patterns={patterns} />
+    </Screen>
+  );
+}
