@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { deleteOutdatedRecaps } from '@/lib/recap/delete-outdated-recaps';
 import { generateRecap } from '@/lib/recap/generate-recap';
 import { getLatestPeriod, getPeriodKey, type RecapPeriod } from '@/lib/recap/periods';
 import { findDuePeriod } from '@/lib/recap/read-recaps';
@@ -18,7 +19,7 @@ import { useForegroundEffect } from './use-foreground-effect';
 
 /**
  * Returns the visible periods, then the latest week and month, without those that failed.
- * A latest period is generated once per open, so that a series of edits makes no model calls.
+ * A latest period is generated once per open, so that editing its days makes no model calls.
  */
 function useCandidatePeriods(): RecapPeriod[] {
   const { calendarDate } = useJournalTime();
@@ -31,9 +32,18 @@ function useCandidatePeriods(): RecapPeriod[] {
   return [...visiblePeriods, ...latestPeriods].filter((period) => getResult(period) !== 'failed');
 }
 
+/** Runs for free users too, whose earlier recaps are still exported and synced. */
+function useOutdatedRecapDeletion(): void {
+  // After a failure, the next open tries again.
+  const { mutate } = useDatabaseMutation(deleteOutdatedRecaps, { onError: () => undefined });
+  useEffect(() => mutate(), [mutate]);
+  useForegroundEffect(() => mutate());
+}
+
 /** Generates the recaps that are due, one at a time. A failed one waits for the next open. */
 export function useRecapGeneration(): void {
   useEntitlementRefresh();
+  useOutdatedRecapDeletion();
   const isPremium = useEntitlement().premium;
   const { calendarDate } = useJournalTime();
   useEffect(clearGenerationResults, [calendarDate, isPremium]);
@@ -45,12 +55,13 @@ export function useRecapGeneration(): void {
     (connection) => findDuePeriod(connection, periods),
     { enabled: isPremium, gcTime: 0, throwOnError: false },
   );
-  const { mutate, isPending } = useDatabaseMutation(generateRecap, {
+  const { mutate, isPending, submittedAt } = useDatabaseMutation(generateRecap, {
     onSuccess: (result, period) => recordGenerationResult(period, result),
     onError: (_error, period) => recordGenerationResult(period, 'failed'),
   });
 
+  // `submittedAt` restarts an `outdated` attempt that settled before it rendered as pending.
   useEffect(() => {
     if (isPremium && duePeriod && !isPending) mutate(duePeriod);
-  }, [isPremium, duePeriod, isPending, mutate]);
+  }, [isPremium, duePeriod, isPending, submittedAt, mutate]);
 }

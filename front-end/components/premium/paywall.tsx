@@ -18,6 +18,7 @@ import type { PurchasePlan } from '@/types/billing';
 
 import { OfferOption } from './offer-option';
 
+const TITLE = 'See what works';
 const PLANS: PurchasePlan[] = ['yearly', 'monthly'];
 const LARGE_FONT_SCALE = 1.3;
 
@@ -27,6 +28,7 @@ export function Paywall() {
   const { problemMessage, isPurchasing, isRestoring, startPurchase, startRestore } =
     usePaywallActions();
   const isShortWindow = useIsShortWindow();
+  // With little room, the prices must still be in view with the button.
   const isCompact = useWindowDimensions().fontScale > LARGE_FONT_SCALE || isShortWindow;
   const isBusy = isPurchasing || isRestoring;
   const offer = OFFERS[selectedPlan];
@@ -39,19 +41,6 @@ export function Paywall() {
       isDisabled={isBusy}
       onPress={startRestore}
     />
-  );
-  const offerOptions = (
-    <View role="radiogroup" aria-label="Plan" style={styles.offers}>
-      {PLANS.map((plan) => (
-        <OfferOption
-          key={plan}
-          offer={OFFERS[plan]}
-          isSelected={plan === selectedPlan}
-          isDisabled={isBusy}
-          onSelect={() => setSelectedPlan(plan)}
-        />
-      ))}
-    </View>
   );
 
   return (
@@ -74,10 +63,31 @@ export function Paywall() {
         </>
       }
     >
-      <ScreenTitle title="See what works" />
-      {/* With little room, the prices come first, so that they are in view with the button. */}
-      {isCompact && offerOptions}
+      {isCompact ? (
+        <ScreenTitle title={TITLE} description="A recap every week, and a look back every month." />
+      ) : (
+        <FeatureList />
+      )}
+      <View role="radiogroup" aria-label="Plan" style={styles.offers}>
+        {PLANS.map((plan) => (
+          <OfferOption
+            key={plan}
+            offer={OFFERS[plan]}
+            isSelected={plan === selectedPlan}
+            isDisabled={isBusy}
+            onSelect={() => setSelectedPlan(plan)}
+          />
+        ))}
+      </View>
       {isCompact && <StoreTerms offer={offer} />}
+    </SkyScreen>
+  );
+}
+
+function FeatureList() {
+  return (
+    <>
+      <ScreenTitle title={TITLE} />
       <FeatureRow
         icon="book-open"
         title="A recap every week"
@@ -88,8 +98,7 @@ export function Paywall() {
         title="A look back every month"
         description="The longer shape of your days."
       />
-      {!isCompact && offerOptions}
-    </SkyScreen>
+    </>
   );
 }
 
@@ -98,7 +107,7 @@ function StoreTerms({ offer: { price, billingPeriod, trialDayCount } }: { offer:
   return (
     <View>
       <AppText variant="footnote" color={Palette.muted} isCentered>
-        {`${trialText}${price} a ${billingPeriod} until you cancel. Billed and managed by your app store. Daily check-ins stay free.`}
+        {`${trialText}${price} a ${billingPeriod} until you cancel. Billed and managed by your app store. Your journal stays free.`}
       </AppText>
       <LegalLinks />
     </View>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { Palette, Space } from '@/constants/theme';
+import { WEEKDAY_INITIALS } from '@/content/recap-labels';
+import { parseDate } from '@/lib/day/dates';
 import { describeMoods, type DayMood } from '@/lib/patterns/mood-statistics';
 import { buildRecapGrid } from '@/lib/recap/month-highlights';
-import { parseDate } from '@/lib/day/dates';
-import { WEEKDAY_INITIALS } from '@/content/recap-labels';
 import type { DateString } from '@/types/journal';
 
 import { DayFace } from './mood-strip';

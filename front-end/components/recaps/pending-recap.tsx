@@ -24,7 +24,7 @@ export function PendingRecap({ period }: { period: RecapPeriod }) {
           </AppText>
         </View>
         <AppText variant="small" color={Palette.secondary}>
-          {"This one isn't written yet. Morrow will try again the next time you open it."}
+          {"The AI model didn't answer. We'll ask again the next time you open Morrow."}
         </AppText>
       </View>
     );

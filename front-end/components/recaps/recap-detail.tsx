@@ -6,8 +6,8 @@ import { ScreenHeader } from '@/components/base/screen-header';
 import { useDisplayVariant } from '@/components/base/screen-title';
 import { SkyScreen } from '@/components/sky/sky-screen';
 import { NOT_ENOUGH_DAYS, THRESHOLD_NOTES } from '@/content/recap-labels';
-import { usePeriodContent } from '@/hooks/queries/use-recaps';
 import { useMarkRecapViewed } from '@/hooks/mutations/use-mark-recap-viewed';
+import { usePeriodContent } from '@/hooks/queries/use-recaps';
 import { useVisiblePeriods } from '@/hooks/use-visible-periods';
 import { formatPeriodRange, getPeriodRange, type RecapPeriod } from '@/lib/recap/periods';
 import { useJournalTime } from '@/stores/time-store';
@@ -26,7 +26,9 @@ export function RecapDetail({ period }: { period: RecapPeriod }) {
   const content = usePeriodContent(period);
   useVisiblePeriods(useMemo(() => [period], [period]));
   useMarkRecapViewed(content?.summary.recap ?? null);
-  const title = formatPeriodRange(kind, getPeriodRange(kind, periodStart), calendarDate);
+  const rangeText = formatPeriodRange(kind, getPeriodRange(kind, periodStart), calendarDate);
+  // A week across two months wraps at its dash, not between a day and its month.
+  const title = rangeText.replace(/([a-z] –) /, '$1\n');
 
   return (
     <SkyScreen

@@ -22,6 +22,9 @@ interface RecapRowCardProps {
   row: RecapRow;
 }
 
+// The minimum length skips the full stop of a leading abbreviation.
+const FIRST_SENTENCE = /^.{20,}?[.?]”?(?= [A-Z])/;
+
 export const RecapRowCard = memo(function RecapRowCard({ kind, row }: RecapRowCardProps) {
   const navigation = useNavigation();
   const { range, summary } = row;
@@ -66,9 +69,9 @@ function RecapExcerpt({ recap }: { recap: Recap }) {
   return (
     <>
       <AppText variant="small" numberOfLines={3}>
-        {recap.worked}
+        {FIRST_SENTENCE.exec(recap.worked)?.[0] ?? recap.worked}
       </AppText>
-      <AppText variant="small" color={Palette.secondary} numberOfLines={2}>
+      <AppText variant="small" color={Palette.secondary} numberOfLines={3}>
         <AppText variant="label" color={Palette.sun}>
           Next:
         </AppText>

@@ -7,7 +7,7 @@ import { MOOD_LABELS } from '@/content/labels';
 import type { PeriodSummary } from '@/db/period-summaries';
 import { roundMood } from '@/lib/patterns/mood-statistics';
 
-const MIN_TILE_WIDTH = 80;
+const NARROW_WINDOW_WIDTH = 350;
 
 /** A count of 0 has no tile, so that nothing reads as a score. */
 export function RecapStatistics({ summary }: { summary: PeriodSummary }) {
@@ -27,12 +27,12 @@ export function RecapStatistics({ summary }: { summary: PeriodSummary }) {
 }
 
 function StatisticTile({ value, label }: { value: string; label: string }) {
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <View accessible style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
+    <View accessible style={styles.tile}>
       <Card style={styles.card}>
-        <AppText variant="title">{value}</AppText>
-        <AppText variant="caption" color={Palette.muted}>
+        <AppText variant={isNarrow ? 'heading' : 'title'}>{value}</AppText>
+        <AppText variant={isNarrow ? 'footnote' : 'caption'} color={Palette.muted}>
           {label}
         </AppText>
       </Card>
