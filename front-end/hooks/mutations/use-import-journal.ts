@@ -16,9 +16,11 @@ export function useImportJournal(onImported: () => void) {
     },
     {
       onSuccess(addedDayCount) {
+        onImported();
+        // The second import of a double tap adds nothing, and must not replace the first toast.
+        if (addedDayCount === 0) return;
         playHaptic('success');
         showToast(`${formatCount(addedDayCount, 'day')} added to your journal.`);
-        onImported();
       },
       // The sheet shows the failure beside its retry button.
       onError: () => undefined,
