@@ -63,8 +63,12 @@ module.exports = defineConfig([
     settings: {
       'import/resolver': { typescript: { project: `${__dirname}/front-end/tsconfig.json` } },
     },
-    // This rule parses every imported package, and TypeScript makes the same check.
-    rules: { 'import/namespace': 'off' },
+    rules: {
+      // This rule parses every imported package, and TypeScript makes the same check.
+      'import/namespace': 'off',
+      // `axios.create` and `fc.assert` are the documented forms of those libraries.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     // React Navigation types its routes by declaration merging into an empty interface.
