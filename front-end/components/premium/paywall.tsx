@@ -64,7 +64,7 @@ export function Paywall() {
       }
     >
       {isCompact ? (
-        <ScreenTitle title={TITLE} description="A recap every week, and a look back every month." />
+        <ScreenTitle title={TITLE} description="Weekly and monthly recaps." />
       ) : (
         <FeatureList />
       )}
