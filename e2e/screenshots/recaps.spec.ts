@@ -1,5 +1,5 @@
 import { TextLimits } from '@/constants/limits';
-import { buildClosedDay } from '@/test/setup/build-day';
+import { buildDemoHistory } from '@/dev/demo/build-demo-history';
 
 import { buildLongText, captureState, emulateDevice, scrollToEnd } from '../support/capture-state';
 import type { LaunchOptions, Phone } from '../support/phone';
@@ -45,7 +45,9 @@ test('recaps with too few days', async ({ phone }) => {
   await captureState(phone, 'recaps-none-yet');
 
   const dates = ['2026-12-02', '2026-12-29', '2027-01-02', '2027-01-13'];
-  await phone.runControl('seedJournal', { days: dates.map((date) => buildClosedDay({ date })) });
+  const history = buildDemoHistory({ endDate: '2027-01-13', dayCount: 50, hasSkippedDates: false });
+  const days = history.filter(({ date }) => dates.includes(date));
+  await phone.runControl('seedJournal', { days });
   await phone.press('Recaps');
   await expect(phone.getText('Next:')).toBeVisible();
   await captureState(phone, 'recaps-not-enough-days');
