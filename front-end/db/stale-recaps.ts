@@ -1,13 +1,13 @@
 import type { SqlConnection } from '@/types/database';
-import type { Recap, Timestamp } from '@/types/journal';
+import type { DateString, Recap, Timestamp } from '@/types/journal';
 
 import { saveRecapRecords } from './recap-repository';
 import { getRecordKey, KEY_EXPRESSIONS, type RecordSet } from './sync-tables';
 
 interface DayChanges {
   days: RecordSet['days'];
-  /** A pending recap reflects the days that this device pushed, but not those that it pulled. */
-  includesPendingRecaps: boolean;
+  /** The dates that hold another device's changes, which a pending recap cannot reflect. */
+  remoteDates: DateString[];
   updatedAt: Timestamp;
 }
 
@@ -17,17 +17,18 @@ interface DayChanges {
  */
 export async function deleteStaleRecaps(
   connection: SqlConnection,
-  { days, includesPendingRecaps, updatedAt }: DayChanges,
+  { days, remoteDates, updatedAt }: DayChanges,
 ): Promise<number> {
   if (days.length === 0) return 0;
   const keys = await connection.getAllAsync<Pick<Recap, 'kind' | 'periodStart'>>(
     `SELECT DISTINCT kind, period_start AS periodStart FROM json_each(?) CROSS JOIN recaps
      WHERE kind IN ('week', 'month')
        AND period_start BETWEEN date(key, '-30 days') AND key AND period_end >= key
-       AND iif(sync_state = 'synced', base_revision < value, ?)`,
+       AND iif(sync_state = 'synced',
+         base_revision < value, key IN (SELECT value FROM json_each(?)))`,
     [
       JSON.stringify(Object.fromEntries(days.map((day) => [day.date, day.revision]))),
-      Number(includesPendingRecaps),
+      JSON.stringify(remoteDates),
     ],
   );
   await saveRecapRecords(

@@ -29,13 +29,13 @@ const SIGNED_OUT_CONTENT = {
     icon: 'smartphone',
     iconColor: Palette.link,
     title: 'Only on this phone',
-    caption: 'Sign in to back it up',
+    caption: 'Not backed up',
   },
   expired: {
     icon: 'cloud-off',
     iconColor: Palette.sun,
     title: 'Sign-in expired',
-    caption: 'Your days are still here',
+    caption: 'Your days are kept',
   },
 } as const;
 

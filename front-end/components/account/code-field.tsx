@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/app-text';
 import { TextField } from '@/components/base/text-field';
 import { Palette, Radii, Space } from '@/constants/theme';
-import { CODE_LENGTH, extractCode } from '@/lib/account/sign-in-input';
+import { applyCodeEdit, CODE_LENGTH } from '@/lib/account/sign-in-input';
 
 interface CodeFieldProps {
   code: string;
@@ -28,7 +28,7 @@ export function CodeField({ code, onChange }: CodeFieldProps) {
         inputMode="numeric"
         caretHidden
         value={code}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(applyCodeEdit(code, text))}
         style={styles.input}
       />
     </View>

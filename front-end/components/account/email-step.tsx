@@ -69,12 +69,12 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
         <FeatureRow
           icon="cloud"
           title="Backed up"
-          description="Your days stay with you, on this phone and the next."
+          description="Your days follow you to your next phone."
         />
         <FeatureRow
           icon="eye-off"
           title="Only for signing in"
-          description="Your address isn't stored with what you write."
+          description="Your address itself is never stored."
         />
       </View>
     </Screen>

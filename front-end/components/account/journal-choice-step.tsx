@@ -1,9 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/base/button';
 import { FeatureRow } from '@/components/base/icon-tile';
 import { Notice } from '@/components/base/notice';
 import { Screen } from '@/components/base/screen';
 import { ScreenHeader } from '@/components/base/screen-header';
 import { ScreenTitle } from '@/components/base/screen-title';
+import { Space } from '@/constants/theme';
 import type { JournalChoice } from '@/lib/account/session';
 
 import { UnsyncedDaysNotice } from './unsynced-days-notice';
@@ -40,16 +43,22 @@ export function JournalChoiceStep({ errorMessage, isSaving, onChoose }: JournalC
       />
       {errorMessage !== null && <Notice message={errorMessage} />}
       <UnsyncedDaysNotice />
-      <FeatureRow
-        icon="upload-cloud"
-        title="Add them"
-        description="They join this account's days, on every phone that uses it."
-      />
-      <FeatureRow
-        icon="smartphone"
-        title="Remove them"
-        description="This phone shows only this account's days. The other account keeps its backup."
-      />
+      <View style={styles.choices}>
+        <FeatureRow
+          icon="upload-cloud"
+          title="Add them"
+          description="They join this account's days, on every phone that uses it."
+        />
+        <FeatureRow
+          icon="smartphone"
+          title="Remove them"
+          description="This phone shows only this account's days. The other account keeps its backup."
+        />
+      </View>{' '}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: Space.md, marginTop: Space.sm },
+});

@@ -20,7 +20,15 @@ export function parseEmail(text: string): string | null {
   return emailSchema.safeParse(text).data ?? null;
 }
 
-/** Returns the digits typed so far, or the code within pasted text. */
-export function extractCode(text: string): string {
+function extractDigits(text: string): string {
   return (CODE_IN_TEXT.exec(text)?.[0] ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
+
+/** Returns the code after an edit. Pasting a code, or typing into a full field, starts again. */
+export function applyCodeEdit(previousCode: string, editedText: string): string {
+  const appendedDigits = editedText.startsWith(previousCode)
+    ? extractDigits(editedText.slice(previousCode.length))
+    : '';
+  const isOverflowing = previousCode.length + appendedDigits.length > CODE_LENGTH;
+  return isOverflowing ? appendedDigits : extractDigits(editedText);
 }

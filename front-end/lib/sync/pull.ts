@@ -36,7 +36,7 @@ async function storePage(connection: SqlConnection, page: Page): Promise<boolean
   await rebasePendingRecaps(connection, page.recaps);
   const staleRecapCount = await deleteStaleRecaps(connection, {
     days: page.days,
-    includesPendingRecaps: true,
+    remoteDates: page.days.map((day) => day.date),
     updatedAt: page.receivedAt.toISOString(),
   });
   return listRecords(records).length + staleRecapCount > 0;

@@ -50,18 +50,19 @@ async function storeResponse(
     const key = getRecordKey(record);
     return pendingVersions.get(key) === sentByKey.get(key)?.localVersion;
   });
+  const mergedRecords = filterRecords(
+    records,
+    (record) => !hasSameContent(record, sentByKey.get(getRecordKey(record))?.record),
+  );
 
   await saveSyncMetadata(connection, { since: response.since });
   await storeReceivedRecords(connection, records);
   const staleRecapCount = await deleteStaleRecaps(connection, {
     days: response.days,
-    includesPendingRecaps: false,
+    remoteDates: mergedRecords.days.map((day) => day.date),
     updatedAt: receivedAt,
   });
-  const hasMergedRecord = listRecords(records).some(
-    (record) => !hasSameContent(record, sentByKey.get(getRecordKey(record))?.record),
-  );
-  return hasMergedRecord || staleRecapCount > 0;
+  return listRecords(mergedRecords).length + staleRecapCount > 0;
 }
 
 async function pushBatch<Table extends SyncTable>(

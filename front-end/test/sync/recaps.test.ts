@@ -53,6 +53,23 @@ it('deletes a newer recap that was generated without an earlier offline deletion
   expect(await first.listRecaps()).toEqual([]);
 });
 
+it('deletes a recap generated during a push that the server merges', async () => {
+  const { first, second } = await createDevicePair();
+  await first.saveDays(buildDay({ date: DATE, moodNote: 'From the first.' }));
+  await second.saveDays(buildDay({ date: DATE, moodNote: 'From the second.' }));
+  second.network.interceptor = async (route, sendRequest) => {
+    if (route === 'POST /sync') {
+      second.network.interceptor = null;
+      await saveRecap(second);
+    }
+    return sendRequest();
+  };
+
+  await syncInOrder(first, second);
+
+  expect(await second.listRecaps()).toEqual([]);
+});
+
 it('settles on one recap when both phones generate it', async () => {
   const { first, second } = await createDevicePair(buildDay({ date: DATE }));
   await writeInPast(first, 60_000, () => saveRecap(first, 'Earlier.'));

@@ -1,4 +1,4 @@
-import { extractCode, parseEmail } from '../sign-in-input';
+import { applyCodeEdit, parseEmail } from '../sign-in-input';
 
 it('trims and lowercases an address', () => {
   expect(parseEmail('  Name+journal@Example.COM\n')).toBe('name+journal@example.com');
@@ -19,5 +19,17 @@ it.each([
   ['Valid for 10 minutes: 481726', '481726'],
   ['letters', ''],
 ])('reads %j as the code %j', (text, expectedCode) => {
-  expect(extractCode(text)).toBe(expectedCode);
+  expect(applyCodeEdit('', text)).toBe(expectedCode);
+});
+
+it('replaces typed digits with a pasted code', () => {
+  expect(applyCodeEdit('99', '99481 726')).toBe('481726');
+});
+
+it('accepts an autofilled code that starts with the typed digits', () => {
+  expect(applyCodeEdit('48', '481726')).toBe('481726');
+});
+
+it('starts again when a digit is typed into a full field', () => {
+  expect(applyCodeEdit('000000', '0000004')).toBe('4');
 });
