@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { countDays } from '@/db/day-reads';
 import { buildClosedDay } from '@/test/setup/build-day';
@@ -17,6 +17,8 @@ async function pickBackup(pickedFile: unknown, options = {}) {
   device.services.fileStorage.pickFile.mockResolvedValue(pickedFile);
   await press('Settings');
   await press('Import a backup');
+  // TanStack Query reports the picker's result in a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
   return device;
 }
 
