@@ -51,6 +51,7 @@ test('patterns without health data', async ({ phone }) => {
     demoDayCount: 42,
     fakes: { healthMode: 'denied' },
   });
+  await expect(phone.getButton('Connect')).toBeVisible();
   await scrollToEnd(phone);
   await captureState(phone, 'patterns-health-connect');
   await phone.press('Connect');
@@ -59,6 +60,7 @@ test('patterns without health data', async ({ phone }) => {
 
   await phone.runControl('setFakeSettings', { healthMode: 'slow' });
   await phone.press('3 months', 'radio');
+  await scrollToEnd(phone);
   await captureState(phone, 'patterns-health-loading');
 
   await phone.runControl('setClock', '2027-03-19T08:00:00Z');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/base/button';
 import { ChipGroup } from '@/components/base/chip';
 import { EmptyState } from '@/components/base/empty-state';
 import { Screen } from '@/components/base/screen';
@@ -9,6 +8,7 @@ import { AreaBars } from '@/components/charts/area-bars';
 import { HealthPatterns } from '@/components/patterns/health-patterns';
 import { MoodCard } from '@/components/patterns/mood-card';
 import { CardNote, PatternCard } from '@/components/patterns/pattern-card';
+import { PatternsIntroduction } from '@/components/patterns/patterns-introduction';
 import { RangePager } from '@/components/patterns/range-pager';
 import { usePatterns } from '@/hooks/queries/use-patterns';
 import type { RangeKind } from '@/lib/patterns/pattern-range';
@@ -35,13 +35,7 @@ export function PatternsScreen({ navigation }: TabScreenProps<'Patterns'>) {
   if (patterns.firstDate === null) {
     return (
       <Screen header={<TabHeader />}>
-        <EmptyState
-          icon="bar-chart-2"
-          title="The shape of your days"
-          message="After a few mornings, you'll see how your mood moves and where your small things go. Nothing here is a score."
-        >
-          <Button label="Go to Today" onPress={() => navigation.navigate('Today')} />
-        </EmptyState>
+        <PatternsIntroduction onOpenToday={() => navigation.navigate('Today')} />
       </Screen>
     );
   }
@@ -64,14 +58,25 @@ export function PatternsScreen({ navigation }: TabScreenProps<'Patterns'>) {
           />
         }
       />
-      <PatternCard title="Small things done">
-        {patterns.areaCounts.length > 0 ? (
-          <AreaBars counts={patterns.areaCounts} />
-        ) : (
-          <CardNote>Things you mark as done gather here, by area.</CardNote>
-        )}
-      </PatternCard>
-      <HealthPatterns patterns={patterns} />
+      {patterns.days.length === 0 ? (
+        <EmptyState
+          icon="moon"
+          title="A quiet stretch"
+          message="Your other days are all kept, and a new one fits in whenever you like."
+        />
+      ) : (
+        <>
+          {' '}
+          <PatternCard title="Small things done">
+            {patterns.areaCounts.length > 0 ? (
+              <AreaBars counts={patterns.areaCounts} />
+            ) : (
+              <CardNote>Things you mark as done gather here, by area.</CardNote>
+            )}
+          </PatternCard>
+          <HealthPatterns patterns={patterns} />
+        </>
+      )}
     </Screen>
   );
 }

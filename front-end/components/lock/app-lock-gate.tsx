@@ -24,7 +24,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
       </View>
       {isHidden && (
         <LockLayer>
-          <LockScreen isCancelled={status === 'cancelled'} onUnlock={unlockApp} />
+          <LockScreen isCancelled={status === 'cancelled'} onUnlock={() => void unlockApp()} />
         </LockLayer>
       )}
     </>

@@ -23,6 +23,11 @@ export function AppLockRow() {
   }
 
   return (
-    <SwitchRow icon="lock" label="App lock" isOn={appLockEnabled} onChange={setAppLockEnabled} />
+    <SwitchRow
+      icon="lock"
+      label="App lock"
+      isOn={appLockEnabled}
+      onChange={(isOn) => void setAppLockEnabled(isOn)}
+    />
   );
 }

@@ -8,7 +8,12 @@ import { MoodFace } from '@/components/day/mood-face';
 import { Palette, Space } from '@/constants/theme';
 import { MOOD_LABELS } from '@/content/labels';
 import { countMoods, type DayMood } from '@/lib/patterns/mood-statistics';
-import { formatRangeTitle, listAxisLabels } from '@/lib/patterns/pattern-range';
+import {
+  formatRangeTitle,
+  getChartRange,
+  isLongRange,
+  listAxisLabels,
+} from '@/lib/patterns/pattern-range';
 import type { Patterns } from '@/lib/patterns/read-patterns';
 import { buildWeeklyTrend } from '@/lib/patterns/weekly-trend';
 import { formatCount } from '@/lib/text/format-count';
@@ -21,10 +26,12 @@ const SPARSE_DAY_COUNT = 4;
 const TREND_MIN_DAY_COUNT = 21;
 
 export function MoodCard({ patterns, pager }: { patterns: Patterns; pager: ReactNode }) {
-  const { kind, range, days } = patterns;
+  const { kind, days, firstDate } = patterns;
+  const range = kind === 'year' ? patterns.range : getChartRange(patterns.range, firstDate);
   const journalDate = useJournalDate();
-  const hasTrend = kind === 'months' && days.length >= TREND_MIN_DAY_COUNT;
-  const isSparse = range.endDate === journalDate && days.length <= SPARSE_DAY_COUNT;
+  const hasTrend = kind === 'months' && isLongRange(range) && days.length >= TREND_MIN_DAY_COUNT;
+  const isSparse =
+    range.endDate >= journalDate && days.length > 0 && days.length <= SPARSE_DAY_COUNT;
 
   return (
     <PatternCard title="Morning mood" accessory={pager}>
@@ -37,14 +44,13 @@ export function MoodCard({ patterns, pager }: { patterns: Patterns; pager: React
         <MoodLineChart
           range={range}
           days={days}
-          labels={listAxisLabels(kind, range)}
+          labels={listAxisLabels(range)}
           trend={hasTrend ? buildWeeklyTrend(days) : undefined}
         />
       )}
       {kind === 'year' && days.length > 0 && <MoodLegend days={days} />}
-      {hasTrend && <CardNote>Each dot is a morning. The line follows your weeks.</CardNote>}
-      {days.length === 0 && <CardNote>A quiet stretch. Your earlier days are all kept.</CardNote>}
-      {days.length > 0 && isSparse && (
+      {hasTrend && <CardNote>Dots are mornings. The line is weekly.</CardNote>}
+      {isSparse && (
         <CardNote>
           {formatCount(days.length, 'morning')} here so far. The shape grows with each one you add.
         </CardNote>

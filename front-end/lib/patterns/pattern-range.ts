@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   formatDateRange,
+  getDayDifference,
   getMonthRange,
   listDates,
   parseDate,
@@ -10,13 +11,13 @@ import type { DateRange, DateString } from '@/types/journal';
 
 export type RangeKind = 'weeks' | 'months' | 'year';
 
-const FOUR_WEEKS_DAY_COUNT = 28;
-const WEEKLY_LABEL_OFFSETS = [0, 7, 14, 21, 27];
+const WEEK_DAY_COUNT = 7;
+const LONG_RANGE_DAY_COUNT = 8 * WEEK_DAY_COUNT;
 
 /** Returns the range that ends on `endDate`. A year starts on the first day of a month. */
-export function getPatternRange(kind: RangeKind, endDate: DateString): DateRange {
+function getPatternRange(kind: RangeKind, endDate: DateString): DateRange {
   const startDates: Record<RangeKind, DateString> = {
-    weeks: addDays(endDate, 1 - FOUR_WEEKS_DAY_COUNT),
+    weeks: addDays(endDate, 1 - 4 * WEEK_DAY_COUNT),
     months: addDays(addMonths(endDate, -3), 1),
     year: getMonthRange(addMonths(endDate, -11)).startDate,
   };
@@ -40,13 +41,28 @@ export function listMonthStarts(range: DateRange): DateString[] {
   return listDates(range).filter((date) => date.endsWith('-01'));
 }
 
-export function listAxisLabels(kind: Exclude<RangeKind, 'year'>, range: DateRange) {
-  const dates =
-    kind === 'weeks'
-      ? WEEKLY_LABEL_OFFSETS.map((offset) => addDays(range.startDate, offset))
-      : listMonthStarts(range);
-  const format = kind === 'weeks' ? 'D' : 'MMM';
-  return dates.map((date) => ({ date, text: parseDate(date).format(format) }));
+/** Omits the dates before the journal's first check-in, and keeps at least a week. */
+export function getChartRange(range: DateRange, firstDate: DateString | null): DateRange {
+  if (firstDate === null || firstDate <= range.startDate || firstDate > range.endDate) return range;
+  const firstWeekEnd = addDays(firstDate, WEEK_DAY_COUNT - 1);
+  const endDate = firstWeekEnd > range.endDate ? firstWeekEnd : range.endDate;
+  return { startDate: firstDate, endDate };
+}
+
+export function isLongRange(range: DateRange): boolean {
+  return getDayDifference(range.endDate, range.startDate) >= LONG_RANGE_DAY_COUNT;
+}
+
+/** Labels each month of a long range, each date of a week, and otherwise each seventh date. */
+export function listAxisLabels(range: DateRange): { date: DateString; text: string }[] {
+  if (isLongRange(range)) {
+    return listMonthStarts(range).map((date) => ({ date, text: parseDate(date).format('MMM') }));
+  }
+  const dates = listDates(range);
+  const interval = dates.length <= WEEK_DAY_COUNT ? 1 : WEEK_DAY_COUNT;
+  return dates
+    .filter((date) => getDayDifference(range.endDate, date) % interval === 0)
+    .map((date) => ({ date, text: parseDate(date).format('D') }));
 }
 
 /** Examples: `23 December – 19 January`, `25 Nov – 22 Dec 2026`, `Feb 2026 – Jan 2027`. */
