@@ -51,7 +51,7 @@ function HealthValuesCard({ date }: { date: DateString }) {
       </View>
       {HEALTH_SIGNALS.every((signal) => snapshot?.[signal] === null) && (
         <AppText variant="footnote" color={Palette.muted} isCentered>
-          Nothing shared for this day. You choose what Morrow sees in {HEALTH_APP_NAME}.
+          {`Nothing shared for this day.\nChoose what to share in ${HEALTH_APP_NAME}.`}
         </AppText>
       )}
     </Card>

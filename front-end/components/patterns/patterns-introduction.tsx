@@ -29,7 +29,7 @@ export function PatternsIntroduction({ onOpenToday }: { onOpenToday(): void }) {
       {!isShortWindow && <Illustration />}
       <ScreenTitle
         title="Days take shape"
-        description="It starts with your first morning. Nothing here is a score."
+        description={'It starts with your first morning.\nNothing here is a score.'}
       />
       <FeatureRow icon="sunrise" title="Morning mood" description="Over weeks, months and years." />
       <FeatureRow icon="check-circle" title="Small things done" description="Gathered by area." />
