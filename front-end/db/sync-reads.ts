@@ -70,11 +70,20 @@ export async function hasPendingRecords(connection: SqlConnection): Promise<bool
   return rows.length > 0;
 }
 
+async function countDayRows(connection: SqlConnection, clause: string): Promise<number> {
+  const source = `SELECT count(*) AS rowCount FROM days ${clause}`;
+  const [row] = await connection.getAllAsync<{ rowCount: number }>(source, []);
+  return row?.rowCount ?? 0;
+}
+
 /** Counts the days whose latest text exists only on this device. */
-export async function countUnsyncedDays(connection: SqlConnection): Promise<number> {
-  const [row] = await connection.getAllAsync<{ dayCount: number }>(
-    `SELECT count(*) AS dayCount FROM days WHERE sync_state != 'synced' AND NOT deleted`,
-    [],
-  );
-  return row?.dayCount ?? 0;
+export function countUnsyncedDays(connection: SqlConnection, isSignedIn: boolean): Promise<number> {
+  // No row is `local` while signed in, and only `pending` has an index.
+  const condition = isSignedIn ? `sync_state = 'pending'` : `sync_state != 'synced'`;
+  return countDayRows(connection, `WHERE ${condition} AND NOT deleted`);
+}
+
+/** Includes tombstones, so that it reads only the primary key's index. */
+export function countDayRecords(connection: SqlConnection): Promise<number> {
+  return countDayRows(connection, '');
 }

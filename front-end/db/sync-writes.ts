@@ -4,45 +4,34 @@ import type { Timestamp } from '@/types/journal';
 import { writeDayRecords } from './day-writes';
 import { writeProfile } from './profile-repository';
 import { writeRecapRecords } from './recap-repository';
-import {
-  getRecordKey,
-  KEY_EXPRESSIONS,
-  SYNC_TABLES,
-  type ReceivedRecord,
-  type RecordSet,
-  type SyncTable,
-} from './sync-tables';
+import { getRecordKey, KEY_EXPRESSIONS, SYNC_TABLES, type RecordSet } from './sync-tables';
 
-async function markSynced(
-  connection: SqlConnection,
-  table: SyncTable,
-  records: ReceivedRecord[],
-): Promise<void> {
-  const key = KEY_EXPRESSIONS[table];
-  const revisionEntries = records.map((record) => [getRecordKey(record), record.revision]);
-  await connection.runAsync(
-    `UPDATE ${table} SET sync_state = 'synced', base_revision = ?1 ->> ('$."' || ${key} || '"')
-     WHERE ${key} IN (SELECT key FROM json_each(?1))`,
-    [JSON.stringify(Object.fromEntries(revisionEntries))],
-  );
-}
-
-/** Stores the server's version of each record, and its revision as `baseRevision`. */
-export async function storeReceivedRecords(
+/** Replaces the content of each record with the server's. */
+export async function writeRecords(
   connection: SqlConnection,
   { profile, days, recaps }: RecordSet,
 ): Promise<void> {
-  if (profile) {
-    await writeProfile(connection, profile);
-    await markSynced(connection, 'profile', [profile]);
-  }
-  if (days.length > 0) {
-    await writeDayRecords(connection, days);
-    await markSynced(connection, 'days', days);
-  }
-  if (recaps.length > 0) {
-    await writeRecapRecords(connection, recaps);
-    await markSynced(connection, 'recaps', recaps);
+  if (profile) await writeProfile(connection, profile);
+  if (days.length > 0) await writeDayRecords(connection, days);
+  if (recaps.length > 0) await writeRecapRecords(connection, recaps);
+}
+
+/** Stores the server's `updatedAt` of each record, and its revision as `baseRevision`. */
+export async function markRecordsSynced(
+  connection: SqlConnection,
+  records: RecordSet,
+): Promise<void> {
+  for (const table of SYNC_TABLES) {
+    const entries = [records[table] ?? []]
+      .flat()
+      .map((record) => [getRecordKey(record), [record.revision, record.updatedAt]]);
+    if (entries.length === 0) continue;
+    await connection.runAsync(
+      `UPDATE ${table}
+       SET sync_state = 'synced', base_revision = value ->> 0, updated_at = value ->> 1
+       FROM json_each(?) WHERE ${KEY_EXPRESSIONS[table]} = key`,
+      [JSON.stringify(Object.fromEntries(entries))],
+    );
   }
 }
 

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
-import { countDays, findFirstDate } from '@/db/day-reads';
+import { findFirstDate } from '@/db/day-reads';
 import { getSyncMetadata } from '@/db/sync-metadata-repository';
-import { countUnsyncedDays, hasPendingRecords } from '@/db/sync-reads';
+import { countDayRecords, countUnsyncedDays, hasPendingRecords } from '@/db/sync-reads';
 import { getDayDifference } from '@/lib/day/dates';
 import { formatCount } from '@/lib/text/format-count';
 import type { SqlConnection } from '@/types/database';
@@ -18,10 +18,11 @@ export interface BackupStatus {
 }
 
 export async function readBackupStatus(connection: SqlConnection): Promise<BackupStatus> {
+  const { sessionState, lastSyncedAt } = await getSyncMetadata(connection);
   return {
     hasPendingRecords: await hasPendingRecords(connection),
-    unsyncedDayCount: await countUnsyncedDays(connection),
-    lastSyncedAt: (await getSyncMetadata(connection)).lastSyncedAt,
+    unsyncedDayCount: await countUnsyncedDays(connection, sessionState === 'signed_in'),
+    lastSyncedAt,
   };
 }
 
@@ -44,7 +45,7 @@ export function describeBackupStatus(status: BackupStatus, isSyncing: boolean, n
 
 /** The server reports no total, so `fraction` assumes a day on each date since the first. */
 export async function readRestoreProgress(connection: SqlConnection, journalDate: DateString) {
-  const dayCount = await countDays(connection);
+  const dayCount = await countDayRecords(connection);
   const firstDate = (await findFirstDate(connection)) ?? journalDate;
   const dateCount = Math.max(getDayDifference(journalDate, firstDate) + 1, dayCount, 1);
   return { dayCount, fraction: dayCount / dateCount };

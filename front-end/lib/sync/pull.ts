@@ -5,7 +5,7 @@ import { deleteStaleRecaps, rebasePendingRecaps } from '@/db/stale-recaps';
 import { getSyncMetadata, saveSyncMetadata } from '@/db/sync-metadata-repository';
 import { getPendingVersions } from '@/db/sync-reads';
 import { filterRecords, getRecordKey, listRecords } from '@/db/sync-tables';
-import { storeReceivedRecords } from '@/db/sync-writes';
+import { markRecordsSynced, writeRecords } from '@/db/sync-writes';
 import type { SqlConnection } from '@/types/database';
 
 import type { SyncContext } from './sync-context';
@@ -32,7 +32,8 @@ async function storePage(connection: SqlConnection, page: Page): Promise<boolean
   const localProfile = await findProfile(connection);
   if (page.profile?.id !== localProfile?.id) records.profile = page.profile;
 
-  await storeReceivedRecords(connection, records);
+  await writeRecords(connection, records);
+  await markRecordsSynced(connection, records);
   await rebasePendingRecaps(connection, page.recaps);
   const staleRecapCount = await deleteStaleRecaps(connection, {
     days: page.days,

@@ -11,7 +11,7 @@ import {
   type PushedRecords,
   type SyncTable,
 } from '@/db/sync-tables';
-import { storeReceivedRecords } from '@/db/sync-writes';
+import { markRecordsSynced, writeRecords } from '@/db/sync-writes';
 import type { SqlConnection } from '@/types/database';
 import type { Timestamp } from '@/types/journal';
 
@@ -56,7 +56,8 @@ async function storeResponse(
   );
 
   await saveSyncMetadata(connection, { since: response.since });
-  await storeReceivedRecords(connection, records);
+  await writeRecords(connection, mergedRecords);
+  await markRecordsSynced(connection, records);
   const staleRecapCount = await deleteStaleRecaps(connection, {
     days: response.days,
     remoteDates: mergedRecords.days.map((day) => day.date),

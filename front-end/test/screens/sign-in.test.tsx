@@ -97,7 +97,7 @@ describe('code step', () => {
     expect(device.server.requests[1].body).toEqual({ email: EMAIL, code: '481726' });
   });
 
-  it('offers a new code after an incorrect one', async () => {
+  it('explains an incorrect code', async () => {
     const device = await openCodeStep();
     device.server.setHandler('POST /auth/verify', () => buildErrorResponse(400, 'invalid_code'));
 

@@ -84,13 +84,13 @@ export async function runSchedule(devices: SyncDevice[], { clockSkewsMs, actions
 
   async function runSync({ deviceIndex, fault, requestIndex, concurrentWrite }: SyncAction) {
     const device = devices[deviceIndex];
-    const rivalDevice = devices[(deviceIndex + 1) % devices.length];
+    const otherDevice = devices[(deviceIndex + 1) % devices.length];
     let requestCount = 0;
     device.network.interceptor = async (_route, sendRequest) => {
       requestCount += 1;
       if (requestCount !== requestIndex + 1) return sendRequest();
       if (concurrentWrite) await runWrite(concurrentWrite);
-      if (fault === 'rivalPush') await rivalDevice.syncJournal().catch(ignoreApiError);
+      if (fault === 'concurrentPush') await otherDevice.syncJournal().catch(ignoreApiError);
       if (fault === 'lostRequest') throw createNetworkError();
       const response = await sendRequest();
       if (fault === 'lostResponse') throw createNetworkError();

@@ -22,7 +22,7 @@ const write = fc.record({
 const sync = fc.record({
   type: fc.constant('sync' as const),
   deviceIndex,
-  fault: fc.constantFrom('none', 'none', 'none', 'lostRequest', 'lostResponse', 'rivalPush'),
+  fault: fc.constantFrom('none', 'none', 'none', 'lostRequest', 'lostResponse', 'concurrentPush'),
   /** The index, within the cycle, of the request that has the fault. */
   requestIndex: fc.constantFrom(0, 1, 1, 1, 2),
   /** Happens while that request is in flight. */
