@@ -74,6 +74,16 @@ export function listClosedDaysBefore(
   return selectDays(connection, clause, [date, limit]);
 }
 
+/** Returns the latest unflagged day before `date` that has a carry line. */
+export async function findLatestCarryDay(
+  connection: SqlConnection,
+  date: DateString,
+): Promise<StoredDay | null> {
+  const clause = `evening_carry <> '' AND NOT safety_flag AND date < ? ORDER BY date DESC LIMIT 1`;
+  const [day] = await selectDays(connection, clause, [date]);
+  return day ?? null;
+}
+
 export async function findFirstDate(connection: SqlConnection): Promise<DateString | null> {
   const [row] = await connection.getAllAsync<{ date: DateString }>(
     'SELECT date FROM days WHERE NOT deleted ORDER BY date LIMIT 1',

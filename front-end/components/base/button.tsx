@@ -4,9 +4,9 @@ import { applyOpacity, Palette, Radii, Sizes, Space } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface ButtonProps {
+interface ButtonProps extends Pick<TouchableProps, 'isDoubleTapGuarded'> {
   label: string;
   onPress(): void;
   variant?: 'primary' | 'secondary' | 'destructive';
@@ -23,6 +23,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isDoubleTapGuarded,
 }: ButtonProps) {
   const color = isDisabled ? Palette.muted : Palette.onAccent;
   return (
@@ -30,6 +31,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
+      isDoubleTapGuarded={isDoubleTapGuarded}
       style={[styles.button, isDisabled ? styles.disabled : styles[variant]]}
     >
       {isBusy && <ActivityIndicator color={color} aria-hidden />}

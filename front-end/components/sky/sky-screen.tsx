@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,11 +30,17 @@ export function SkyScreen({
 }: SkyScreenProps) {
   const { top } = useSafeAreaInsets();
   const contentStyle = useContentStyle();
+  const [isScrolled, setIsScrolled] = useState(false);
   const zenithColor = SkyColors[skyProps.phase].gradient[0];
 
   return (
     <ScreenFrame tone="ground" footer={footer}>
-      <ScrollView contentContainerStyle={styles.flexible} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={styles.flexible}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > Space.sm)}
+      >
         <View style={[styles.overscroll, { backgroundColor: zenithColor }]} />
         <Sky {...skyProps} style={isSkyFlexible && styles.flexible}>
           {header}
@@ -56,11 +62,13 @@ export function SkyScreen({
         </View>
       </ScrollView>
       {/* Keeps the status bar legible over scrolled content. */}
-      <LinearGradient
-        colors={[zenithColor, applyOpacity(zenithColor, 0.9), applyOpacity(zenithColor, 0)]}
-        locations={[0, 0.7, 1]}
-        style={[styles.statusBarScrim, { height: top + Space.sm }]}
-      />
+      {isScrolled && (
+        <LinearGradient
+          colors={[zenithColor, applyOpacity(zenithColor, 0.9), applyOpacity(zenithColor, 0)]}
+          locations={[0, 0.7, 1]}
+          style={[styles.statusBarScrim, { height: top + Space.sm }]}
+        />
+      )}
     </ScreenFrame>
   );
 }

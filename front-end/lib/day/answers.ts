@@ -17,6 +17,10 @@ export function setAnswer(day: StoredDay, field: AnswerField, text: string): Sto
   return { ...day, [field]: answer, safetyFlag: day.safetyFlag || detectSelfHarm(answer) };
 }
 
+export function setSafetyFlag(day: StoredDay): StoredDay {
+  return day.safetyFlag ? day : { ...day, safetyFlag: true };
+}
+
 /** Adds answers without overwriting any: text that differs is kept as a conflict answer. */
 export function mergeAnswers(
   day: StoredDay,

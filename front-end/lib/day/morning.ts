@@ -1,16 +1,17 @@
 import { deleteMorningDraft } from '@/db/draft-repository';
+import type { SqlConnection } from '@/types/database';
 import type { DateString, MorningAnswers, Plan, StoredDay, Task, TaskSlot } from '@/types/journal';
-import type { IdGenerator, Services } from '@/types/services';
+import type { Clock, IdGenerator, Services } from '@/types/services';
 
-import { mergeAnswers } from './answers';
-import { saveDayChange, transformDay } from './update-day';
+import { mergeAnswers, setSafetyFlag } from './answers';
+import { saveDayChange, transformDay, type JournalServices } from './update-day';
 
-export interface PlannedMorning {
+export interface MorningText extends Pick<MorningAnswers, 'moodNote' | 'planInput'> {
   date: DateString;
-  answers: MorningAnswers;
-  plan: Plan;
   safetyFlag: boolean;
 }
+
+export type Morning = MorningText & MorningAnswers;
 
 function buildTasks(plan: Plan, idGenerator: IdGenerator): Task[] {
   const alternatesByTaskIndex = [[], ...plan.alternates];
@@ -28,35 +29,43 @@ function buildTasks(plan: Plan, idGenerator: IdGenerator): Task[] {
   }));
 }
 
+function mergeMorningText(connection: SqlConnection, clock: Clock, text: MorningText) {
+  return transformDay(connection, clock, text.date, (day) =>
+    mergeAnswers(text.safetyFlag ? setSafetyFlag(day) : day, text),
+  );
+}
+
 /** Creates the day. If it already exists, its plan stays and it gains the answers. */
 export function saveMorning(
   { database, clock, idGenerator }: Pick<Services, 'database' | 'clock' | 'idGenerator'>,
-  { date, answers, plan, safetyFlag }: PlannedMorning,
+  morning: Morning,
+  plan: Plan,
 ): Promise<StoredDay> {
   return database.transact(async (connection) => {
     await deleteMorningDraft(connection);
-
-    const existingDay = await transformDay(connection, clock, date, (day) => {
-      const mergedDay = mergeAnswers(day, answers);
-      return safetyFlag && !mergedDay.safetyFlag ? { ...mergedDay, safetyFlag } : mergedDay;
-    });
+    const existingDay = await mergeMorningText(connection, clock, morning);
     if (existingDay) return existingDay;
 
     const day: StoredDay = {
-      ...answers,
+      ...morning,
       id: idGenerator.generateUuid(),
-      date,
       state: 'morning_done',
       dayLine: plan.dayLine,
       eveningHappened: '',
       eveningCarry: '',
       reflection: '',
-      safetyFlag,
       conflictAnswers: [],
       tasks: buildTasks(plan, idGenerator),
       updatedAt: clock.getNow().toISOString(),
     };
     await saveDayChange(connection, day);
     return day;
+  });
+}
+
+/** Moves an unsent morning's text into a day that another device planned. */
+export function addMorningText({ database, clock }: JournalServices, text: MorningText) {
+  return database.transact(async (connection) => {
+    if (await mergeMorningText(connection, clock, text)) await deleteMorningDraft(connection);
   });
 }
