@@ -106,6 +106,7 @@ test('evening drafts', async ({ phone }) => {
   await captureState(phone, 'evening-skipped-unmarked');
   await phone.getButton('Skipped').first().click();
   await phone.typeText(QUESTIONS.eveningHappened, 'A long one. The review went fine in the end');
+  await captureState(phone, 'evening-editing');
   await phone.restartApp();
   for (const checkboxIndex of [0, 1, 2])
     await phone.page.getByRole('checkbox').nth(checkboxIndex).click();

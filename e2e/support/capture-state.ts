@@ -1,12 +1,12 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import type { Phone } from './phone';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../artifacts/screenshots');
-const SETTLE_TIME_MS = 700;
+const SETTLE_TIME_MS = 900;
 
 const DEVICES = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -54,5 +54,8 @@ export async function scrollToEnd({ page }: Phone): Promise<void> {
 /** Returns readable text of exactly `length` characters. */
 export function buildLongText(length: number): string {
   const sentence = 'A long morning with more on my mind than there is room to say here. ';
-  return `${sentence.repeat(Math.ceil(length / sentence.length)).slice(0, length - 2)}s.`;
+  return `${sentence
+    .repeat(Math.ceil(length / sentence.length))
+    .slice(0, length - 1)
+    .replace(/ $/, 's')}.`;
 }

@@ -3,6 +3,7 @@ import type { Area, Mood } from '@/types/journal';
 export const Palette = {
   canvasTop: '#0b1733',
   canvas: '#08102a',
+  footer: '#070b1d',
   canvasBottom: '#060a18',
   canvasDusk: '#2a2063',
   sheet: '#111c3a',

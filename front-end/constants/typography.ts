@@ -1,5 +1,4 @@
 // Each weight is imported by its own path: the package root would bundle all 14.
-import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
@@ -7,7 +6,6 @@ import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Mediu
 import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
-  MonoRegular: IBMPlexMono_400Regular,
   MonoMedium: IBMPlexMono_500Medium,
   MonoSemiBold: IBMPlexMono_600SemiBold,
   SansRegular: IBMPlexSans_400Regular,
@@ -28,7 +26,7 @@ export const TextStyles = {
     textTransform: 'uppercase',
   },
   tag: { fontFamily: 'MonoMedium', fontSize: 12, lineHeight: 16 },
-  caption: { fontFamily: 'MonoRegular', fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: 'MonoMedium', fontSize: 12, lineHeight: 16 },
   body: { fontFamily: 'SansRegular', fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: 'SansMedium', fontSize: 16, lineHeight: 22 },
   small: { fontFamily: 'SansRegular', fontSize: 14, lineHeight: 20 },

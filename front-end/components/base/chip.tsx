@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: Palette.link, backgroundColor: Palette.controlSelected },
   label: { fontSize: 13, lineHeight: 18, textAlign: 'center' },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.sm },
-  stretched: { flexGrow: 1, flexBasis: '40%' },
+  stretched: { flexGrow: 1, minWidth: '34%' },
 });

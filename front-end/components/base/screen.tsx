@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Sizes, Space } from '@/constants/theme';
+import { applyOpacity, Palette, Sizes, Space } from '@/constants/theme';
 
 import { Canvas, type CanvasTone } from './canvas';
 
@@ -50,6 +51,16 @@ export function ScreenFrame({ tone, footer, children }: ScreenFrameProps) {
   );
 }
 
+/** Softens the edge where scrolling content meets the footer. It follows the scroll view. */
+export function FooterFade() {
+  return (
+    <LinearGradient
+      colors={[applyOpacity(Palette.footer, 0), Palette.footer]}
+      style={styles.footerFade}
+    />
+  );
+}
+
 /** A fixed header above scrolling content. */
 export function Screen({ header, footer, tone, children }: ScreenProps) {
   const contentStyle = useContentStyle();
@@ -62,6 +73,7 @@ export function Screen({ header, footer, tone, children }: ScreenProps) {
       >
         {children}
       </ScrollView>
+      {Boolean(footer) && <FooterFade />}
     </ScreenFrame>
   );
 }
@@ -69,6 +81,7 @@ export function Screen({ header, footer, tone, children }: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: Space.md, paddingHorizontal: Sizes.screenMargin },
-  contentAboveFooter: { paddingBottom: Space.sm },
+  contentAboveFooter: { paddingBottom: Space.lg },
+  footerFade: { height: Space.lg, marginTop: -Space.lg, pointerEvents: 'none' },
   footer: { gap: 10, paddingTop: Space.sm, paddingHorizontal: Sizes.screenMargin },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { Palette, Radii, Sizes, Space } from '@/constants/theme';
+import { applyOpacity, Palette, Radii, Sizes, Space } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: Palette.hairlineStrong,
     backgroundColor: Palette.toast,
-    boxShadow: `0 12px 32px ${Palette.scrim}`,
+    boxShadow: `0 8px 24px ${applyOpacity(Palette.scrim, 0.5)}`,
   },
   message: { flex: 1 },
 });

@@ -3,37 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/app-text';
 import { CardList } from '@/components/base/card';
 import { Icon } from '@/components/base/icon';
-import { Touchable } from '@/components/base/touchable';
 import { Palette, Space } from '@/constants/theme';
 import { OUTCOME_LABELS } from '@/content/labels';
 import type { Task } from '@/types/journal';
 
-interface TaskOutcomeListProps {
-  tasks: Task[];
-  /** Makes each row a checkbox. */
-  onToggle?(task: Task): void;
-}
-
-export function TaskOutcomeList({ tasks, onToggle }: TaskOutcomeListProps) {
+export function TaskOutcomeList({ tasks }: { tasks: Task[] }) {
   return (
     <CardList>
-      {tasks.map((task) =>
-        onToggle ? (
-          <Touchable
-            key={task.slot}
-            role="checkbox"
-            aria-checked={task.outcome === 'done'}
-            onPress={() => onToggle(task)}
-            style={styles.row}
-          >
-            <TaskOutcome task={task} />
-          </Touchable>
-        ) : (
-          <View key={task.slot} accessible style={styles.row}>
-            <TaskOutcome task={task} />
-          </View>
-        ),
-      )}
+      {tasks.map((task) => (
+        <TaskOutcome key={task.slot} task={task} />
+      ))}
     </CardList>
   );
 }
@@ -41,7 +20,7 @@ export function TaskOutcomeList({ tasks, onToggle }: TaskOutcomeListProps) {
 function TaskOutcome({ task }: { task: Task }) {
   const isDone = task.outcome === 'done';
   return (
-    <>
+    <View accessible style={styles.row}>
       <Icon
         name={isDone ? 'check-circle' : 'circle'}
         color={isDone ? Palette.done : Palette.muted}
@@ -52,7 +31,7 @@ function TaskOutcome({ task }: { task: Task }) {
           {`${OUTCOME_LABELS[task.outcome]} · ${task.area}`}
         </AppText>
       </View>
-    </>
+    </View>
   );
 }
 

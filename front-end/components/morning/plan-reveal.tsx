@@ -35,11 +35,12 @@ export function PlanReveal({ day, onUseQuickPlan, onDone }: PlanRevealProps) {
   const hasSunRisen = useHasElapsed(0);
   const isSlow = useHasElapsed(QUICK_PLAN_DELAY_MS);
   const radius = useIsShortWindow() ? 22 : 36;
-  const dayLine = day?.dayLine;
+  const isReady = day !== undefined;
 
   useEffect(() => {
-    if (dayLine) AccessibilityInfo.announceForAccessibility(dayLine);
-  }, [dayLine]);
+    // It holds no journal text, because the plan can arrive while the app is locked.
+    if (isReady) AccessibilityInfo.announceForAccessibility('Your plan is ready');
+  }, [isReady]);
 
   return (
     <SkyScreen

@@ -35,7 +35,7 @@ function ReminderTimeCard({ title, phase, field }: ReminderTimeCardProps) {
   const { uses24HourClock, formatTime } = useTimeFormat();
   const { mutate: saveSettings } = useDatabaseMutation(updateSettings);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const skyHeight = useIsShortWindow() ? 72 : 104;
+  const upperSkyHeight = useIsShortWindow() ? 0 : 44;
 
   function saveTime(pickedTime: TimeString) {
     setIsPickerOpen(false);
@@ -50,8 +50,8 @@ function ReminderTimeCard({ title, phase, field }: ReminderTimeCardProps) {
         onPress={() => setIsPickerOpen(true)}
         style={styles.card}
       >
-        <Sky phase={phase} horizonHeight={60} sun={{ radius: 24 }}>
-          <View style={{ height: skyHeight - 60 }} />
+        <Sky phase={phase} horizonHeight={60} sun={{ radius: 22 }}>
+          <View style={{ height: upperSkyHeight }} />
         </Sky>
         <View style={styles.row}>
           <AppText variant="strong">{title}</AppText>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenFrame, useContentStyle } from '@/components/base/screen';
+import { FooterFade, ScreenFrame, useContentStyle } from '@/components/base/screen';
 import { applyOpacity, Palette, Sizes, SkyColors, Space } from '@/constants/theme';
 
 import { Sky, type SkyProps } from './sky';
@@ -61,6 +61,7 @@ export function SkyScreen({
           {children}
         </View>
       </ScrollView>
+      {Boolean(footer) && <FooterFade />}
       {/* Keeps the status bar legible over scrolled content. */}
       {isScrolled && (
         <LinearGradient
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
   },
   headline: { gap: Space.sm, paddingHorizontal: Sizes.screenMargin },
   content: { paddingTop: Space.xs },
-  contentAboveFooter: { paddingBottom: Space.sm },
+  contentAboveFooter: { paddingBottom: Space.lg },
   groundFade: { position: 'absolute', top: -1, left: 0, right: 0, height: 80 },
   statusBarScrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });

@@ -37,7 +37,7 @@ export function Sun({ radius, horizontalFraction, elevation }: SunPosition) {
 
 export function Moon({ horizonHeight }: { horizonHeight: number }) {
   return (
-    <View style={[styles.moon, { bottom: Math.max(horizonHeight - MOON_SIZE - 12, 30) }]}>
+    <View style={[styles.moon, { bottom: Math.max(horizonHeight - MOON_SIZE - 12, 20) }]}>
       <Svg width={MOON_SIZE} height={MOON_SIZE} viewBox="0 0 36 36">
         <Path
           d="M16.4 0.1A18 18 0 1 0 33.9 26.4A16 16 0 0 1 16.4 0.1z"

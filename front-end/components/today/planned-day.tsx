@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base/button';
 import { Section } from '@/components/base/section';
@@ -10,6 +10,7 @@ import { HeadlineText } from '@/components/day/headline-text';
 import { RecapReadyCard } from '@/components/recaps/recap-ready-card';
 import { SkyScreen } from '@/components/sky/sky-screen';
 import { SupportLink } from '@/components/support/support-link';
+import { Space } from '@/constants/theme';
 import { DAY_STATE_LABELS } from '@/content/labels';
 import { playHaptic } from '@/hooks/feedback';
 import { useDatabaseMutation } from '@/hooks/mutations/use-database-mutation';
@@ -35,8 +36,8 @@ export function PlannedDay({ day, hasDraft }: { day: Day; hasDraft: boolean }) {
   return (
     <SkyScreen
       phase={getSkyPhase(hour)}
-      horizonHeight={58}
-      sun={{ radius: 19, horizontalFraction: 0.84 }}
+      horizonHeight={50}
+      sun={{ radius: 17, horizontalFraction: 0.84 }}
       header={<TabHeader />}
       headline={
         <>
@@ -54,7 +55,9 @@ export function PlannedDay({ day, hasDraft }: { day: Day; hasDraft: boolean }) {
         )
       }
     >
-      <TaskCards day={day} />
+      <View style={styles.tasks}>
+        <TaskCards day={day} />
+      </View>
       {!isEveningOpen && (
         <View>
           <Button
@@ -97,3 +100,7 @@ function TaskCards({ day }: { day: Day }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  tasks: { marginTop: -Space.md },
+});

@@ -22,7 +22,7 @@ export function getSalutation(hour: number, visit: MorningContext['visit']): str
 export function getInvitation(hour: number, visit: MorningContext['visit']): string {
   if (hour < DAY_START_HOUR) return 'Rest if you can.';
   if (visit === 'after_time_away') return 'Start from here.';
-  return hour < 17 ? 'Today is unwritten.' : 'There is still time.';
+  return hour < 17 ? 'Today is unwritten.' : "There's still time.";
 }
 
 /** Names a past date: `Monday` within a week, then `4 January`, with the year if it differs. */

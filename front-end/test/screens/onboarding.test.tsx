@@ -76,3 +76,9 @@ it('opens Today after a restart once onboarding is complete', async () => {
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeVisible();
 });
+
+it('does not offer a local-only journal while the phone is signed in', async () => {
+  await launchApp({ isNewInstall: true, isSignedIn: true });
+
+  expect(screen.queryByRole('button', { name: 'Keep it on this phone' })).toBeNull();
+});

@@ -9,7 +9,7 @@ const TASK_TEXTS: [string, Area][] = [
 ];
 
 function buildTask(index: number, outcome: TaskOutcome): Task {
-  const [text, area] = TASK_TEXTS[index];
+  const [text, area] = TASK_TEXTS[index]!;
   const alternateTexts = index === 0 ? [] : ['First', 'Second'];
   return {
     id: randomUUID(),
