@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { listDates } from '@/lib/day/dates';
+import { addDays, listDates } from '@/lib/day/dates';
 
 import { buildDemoHealth } from '../build-demo-health';
 import { buildDemoHistory } from '../build-demo-history';
@@ -67,15 +67,26 @@ describe('a ten-year demo history without skipped dates', () => {
 describe('buildDemoHealth', () => {
   const dates = listDates({ startDate: '2026-01-01', endDate: '2026-12-31' });
 
-  function getMeanSteps(mood) {
-    const steps = dates
+  /** Returns the mean of `signal` at `dayOffset` days from each date that has `mood`. */
+  function getMeanValue(signal, mood, dayOffset) {
+    const values = dates
       .filter((date) => getDemoMood(date) === mood)
-      .map((date) => buildDemoHealth(date).steps);
-    return steps.reduce((sum, value) => sum + value) / steps.length;
+      .flatMap((date) => buildDemoHealth(addDays(date, dayOffset))[signal] ?? []);
+    return values.reduce((sum, value) => sum + value) / values.length;
   }
 
-  it('has more steps on average at a higher mood', () => {
-    expect(getMeanSteps(4)).toBeGreaterThan(getMeanSteps(2));
+  it('has more sleep on the date of a higher mood', () => {
+    expect(getMeanValue('sleepMinutes', 4, 0)).toBeGreaterThan(getMeanValue('sleepMinutes', 2, 0));
+  });
+
+  it.each([
+    ['steps', 1600],
+    ['mindfulMinutes', 3],
+    ['daylightMinutes', 16],
+  ])('has more %s on the date before a higher mood', (signal, minDifference) => {
+    expect(getMeanValue(signal, 4, -1) - getMeanValue(signal, 2, -1)).toBeGreaterThan(
+      minDifference,
+    );
   });
 
   it('has both missing and zero values', () => {
