@@ -15,8 +15,12 @@ function listStrings(value): string[] {
   return typeof value === 'object' ? Object.values(value).flatMap(listStrings) : [];
 }
 
+function listMoodReasons(task) {
+  return [...task.reasons, ...(task.lowMoodReasons ?? [])];
+}
+
 function listReasons(task) {
-  return [task.shortReason, ...task.reasons, ...(task.lowMoodReasons ?? [])];
+  return [task.mentionReason, ...listMoodReasons(task)];
 }
 
 const TASKS = Object.values(TASKS_BY_AREA).flat();
@@ -61,9 +65,9 @@ describe('the task library', () => {
   });
 
   it('names the mood in every reason', () => {
-    expect(TASKS.flatMap(listReasons).filter((reason) => !/\{(mood|aMood)\}/.test(reason))).toEqual(
-      [],
-    );
+    const templates = [...TASKS.flatMap(listMoodReasons), ...listStrings(reasons)];
+
+    expect(templates.filter((template) => !/\{(mood|aMood)\}/.test(template))).toEqual([]);
   });
 
   it('has low-mood reasons for every task that is offered at a low mood', () => {
@@ -119,6 +123,8 @@ describe('the voice', () => {
   it.each([
     ['exclamation marks', /!/],
     ['typographic apostrophes or straight double quotes', /[‘’"]/],
+    ['mood word before the noun “mood”', /\{(mood|aMood)\} mood/],
+    ['reported speech', /\bYou (mentioned|spoke of|wrote about)\b/],
     ['scores', /%|\b(percent|streaks?|scores?|in a row)\b/i],
     ['blame', /\b(missed|fail(ed|ure|s)?|lazy|you should|you must)\b/i],
     ['praise', /\b(well done|good job|great|amazing|awesome|proud|congratulations)\b/i],

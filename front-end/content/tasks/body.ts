@@ -7,11 +7,14 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['tiredness', 'illness', 'sleep'],
-    shortReason: 'Water is an easy gift to your body on {aMood} day.',
-    reasons: ['Water is easy to forget when you feel {mood}, and your body will notice the glass.'],
+    mentionReason: 'A glass of water is an easy win for your body.',
+    reasons: [
+      'Water is easy to forget on {aMood} day, and your body notices before you do.',
+      "You're feeling {mood}, and a glass of water helps your body keep it that way.",
+    ],
     lowMoodReasons: [
       'When you feel {mood}, start with what your body needs most. This takes almost nothing.',
-      'Your body has been carrying {aMood} mood around. A glass of water is a small thanks.',
+      'On {aMood} day, a glass of water is about the easiest thing you can do for your body.',
     ],
   },
   {
@@ -20,11 +23,14 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['soreness', 'worry', 'deadline'],
-    shortReason: 'Even on {aMood} day, your body stores things up there.',
-    reasons: ['Your body can let go of a little right where you are. It suits {aMood} mood.'],
+    mentionReason: 'Your body keeps its tension in the shoulders.',
+    reasons: [
+      'Shoulders creep up even on {aMood} day. Your body will be glad to let them go.',
+      'You can feel {mood} and still be hunched. Your body will tell you once you move.',
+    ],
     lowMoodReasons: [
-      '{aMood} mood often settles in the shoulders. Let your body put some of it down.',
-      'Feeling {mood} has a posture. This lets your body try a different one.',
+      '{aMood} day often settles in the shoulders. Let your body put some of it down.',
+      'Your body tenses up when you feel {mood}. You can ease it without getting up.',
     ],
   },
   {
@@ -33,8 +39,11 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sleep', 'tiredness', 'irritation'],
-    shortReason: 'Cool water freshens the body for {aMood} day.',
-    reasons: ['Cool water wakes the body faster than willpower, even when you feel {mood}.'],
+    mentionReason: 'Cool water gives your body a fresh start.',
+    reasons: [
+      'Even on {aMood} day, cool water wakes your body up faster than coffee.',
+      "You're feeling {mood}, and a splash of cold helps your body catch up.",
+    ],
     lowMoodReasons: [
       "It won't fix feeling {mood}, but your body gets a moment of something fresh.",
       '{aMood} day can blur. Cool water gives your body one clear moment in it.',
@@ -46,11 +55,14 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'gentle',
     topics: ['food', 'overload'],
-    shortReason: '{aMood} day goes easier when your body is fed.',
-    reasons: ['You feel {mood}, and your body still needs feeding. Tasting it is a bonus.'],
+    mentionReason: 'Your body will be glad of a real break to eat.',
+    reasons: [
+      "It's easy to eat without noticing on {aMood} day. Let your body enjoy this one.",
+      "You're feeling {mood}, and your body is more likely to stay that way fed.",
+    ],
     lowMoodReasons: [
-      "Meals slide on {aMood} day. Toast is enough to tell your body you're there.",
-      'Hunger hides well behind feeling {mood}. Your body may just need something plain.',
+      'Meals slide on {aMood} day. Toast is enough, and your body will be glad of it.',
+      "It's easy to miss hunger when you feel {mood}. Your body may just need something plain.",
     ],
   },
   {
@@ -59,10 +71,13 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['worry', 'distraction', 'sleep'],
-    shortReason: 'Fresh air gives your body a pause in {aMood} day.',
-    reasons: ['Five breaths let your body catch up with {aMood} day before it runs on.'],
+    mentionReason: 'A few slow breaths help your body settle.',
+    reasons: [
+      'Even {aMood} day goes better with some fresh air in your body.',
+      'You feel {mood}, so take a moment over it. Slow breaths help your body settle.',
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so let the outside come to you. Your body will do the breathing.',
+      'You feel {mood}, so let the outside come to you. Your body just needs a little air.',
       'Breath goes shallow when you feel {mood}. Five slow ones are a relief to the body.',
     ],
   },
@@ -72,10 +87,13 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['irritation', 'worry', 'meetings'],
-    shortReason: 'A body tightens without asking, even on {aMood} day.',
-    reasons: ['You can feel {mood} and still be gripping. Your body will show you where.'],
+    mentionReason: 'Your body may be tenser than you think.',
+    reasons: [
+      'You can feel {mood} and still be clenching. It takes your body a minute to let go.',
+      "Even on {aMood} day, your body tightens up without asking. It's worth a check.",
+    ],
     lowMoodReasons: [
-      "Feeling {mood} takes effort that you can't see. This gives your body a minute off.",
+      "Feeling {mood} is tiring in ways you can't see. This gives your body a minute off.",
       "Your body may be bracing against {aMood} day. For one minute it doesn't have to.",
     ],
   },
@@ -85,11 +103,14 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'illness'],
-    shortReason: 'Comfort for your body is a fair aim for {aMood} day.',
-    reasons: ['Your body has to wear them through {aMood} day, so let it have a say.'],
+    mentionReason: 'Your body might as well be comfortable.',
+    reasons: [
+      "You'll enjoy {aMood} day more if your body is comfortable in it.",
+      'You feel {mood}, and fresh clothes help your body feel the same.',
+    ],
     lowMoodReasons: [
-      'When things feel {mood}, something soft is a kindness your body understands.',
-      'You feel {mood}, and fresh clothes are a way to look after your body without trying.',
+      'When things feel {mood}, something soft is an easy way to be kind to your body.',
+      'Fresh clothes ask very little on {aMood} day, and your body feels the difference.',
     ],
   },
   {
@@ -98,11 +119,14 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['soreness', 'exercise', 'calm'],
-    shortReason: 'Let your body say what it needs from {aMood} day.',
-    reasons: ["There's no routine to follow on {aMood} day. Your body knows where to begin."],
+    mentionReason: 'Your body knows where it needs a stretch.',
+    reasons: [
+      'No routine needed on {aMood} day. Your body knows where to begin.',
+      'You feel {mood}, and a stretch is a quick way to ask how your body is doing.',
+    ],
     lowMoodReasons: [
       'One stretch is all the exercise {aMood} day needs. Your body can do it lying down.',
-      'Feeling {mood} can make a body curl in. Open it out a little, only as far as is easy.',
+      'Your body curls in when you feel {mood}. Open out a little, only as far as is easy.',
     ],
   },
   {
@@ -112,11 +136,14 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'gentle',
     needsDaylight: true,
     topics: ['sleep', 'outdoors', 'tiredness', 'sadness'],
-    shortReason: 'Daylight helps your body wake up to {aMood} day.',
-    reasons: ['Your body takes its cue from the light, so give {aMood} start some sky.'],
+    mentionReason: 'Some daylight is an easy lift for your body.',
+    reasons: [
+      'Even on {aMood} day, your body wakes up properly once it has seen the sky.',
+      "You're feeling {mood}, and a little daylight helps your body keep it going.",
+    ],
     lowMoodReasons: [
       'You feel {mood}, so the doorstep is far enough. Your body only needs the light.',
-      'A little light reaches the body even through {aMood} mood. Slippers are fine.',
+      'A little daylight does your body good on {aMood} day. Slippers are fine.',
     ],
   },
   {
@@ -126,10 +153,10 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'moderate',
     needsDaylight: true,
     topics: ['outdoors', 'procrastination', 'exercise', 'decision'],
-    shortReason: 'Thoughts move when your body does. Take {aMood} mood along.',
+    mentionReason: 'Ten minutes outside does your body good.',
     reasons: [
-      '{aMood} day has ten minutes in it for your body, with nowhere to get to.',
-      'One loop gets your body some air and brings {aMood} mood back with you.',
+      'Even a short loop improves {aMood} day, and your body will like the air.',
+      "You're feeling {mood}, so take your body out for some air. There's nowhere to get to.",
     ],
   },
   {
@@ -138,10 +165,10 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'moderate',
     topics: ['energy', 'boredom', 'hope', 'exercise'],
-    shortReason: "Let your body in on {aMood} mood. Nobody's watching.",
+    mentionReason: 'One song is enough to wake your body up.',
     reasons: [
-      'You feel {mood}, and a song will keep time for your body better than any workout.',
-      'Four minutes of music can get {aMood} day out of your head and into your body.',
+      "You're feeling {mood}, so let your body join in. Nobody's watching.",
+      'On {aMood} day, a song is the easiest way to get your body moving.',
     ],
   },
   {
@@ -150,10 +177,10 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['exercise', 'energy'],
-    shortReason: 'Ten minutes is enough for your body to feel on {aMood} day.',
+    mentionReason: 'Ten minutes is enough for your body to notice.',
     reasons: [
-      'Moving your body is easier to start while you feel {mood}. Liking it is the point.',
-      '{aMood} start is something to build on, and your body will enjoy being asked.',
+      "It's easier to get your body moving while you feel {mood}. Pick something you enjoy.",
+      'On {aMood} day, ten minutes is enough for your body to feel the good of it.',
     ],
   },
   {
@@ -161,11 +188,11 @@ export const BODY_TASKS: LibraryTask[] = [
     pastTense: 'added a fruit or vegetable to a meal',
     durationMinutes: 5,
     effort: 'moderate',
-    topics: ['food', 'calm'],
-    shortReason: "It's an easy extra for your body while you feel {mood}.",
+    topics: ['food'],
+    mentionReason: "It's an easy extra for your body.",
     reasons: [
-      'Adding is easier than giving up, and {aMood} day can give your body one more.',
-      '{aMood} mood is a fine time to feed your body something with colour in it.',
+      'Adding is easier than giving up, and on {aMood} day your body will take it gladly.',
+      'While you feel {mood}, do your body a small favour. Frozen or tinned is fine.',
     ],
   },
   {
@@ -175,10 +202,10 @@ export const BODY_TASKS: LibraryTask[] = [
     effort: 'moderate',
     needsDaylight: true,
     topics: ['outdoors', 'freeTime', 'errands', 'hope'],
-    shortReason: '{aMood} day can spare a detour, and your body gains one.',
+    mentionReason: 'Your body gets an outing on the way.',
     reasons: [
-      'You feel {mood}, so add a street or two. Your body gets the outing for free.',
-      'A new route wakes up the body and gives {aMood} day something to look at.',
+      "You're feeling {mood}, so add a street or two. Your body gets an outing on the way.",
+      'A small detour suits {aMood} day, and your body gets to move a bit more.',
     ],
   },
   {
@@ -187,10 +214,10 @@ export const BODY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'moderate',
     topics: ['meetings', 'study', 'screens', 'overload'],
-    shortReason: 'Your body needs the gaps, even when you feel {mood}.',
+    mentionReason: 'Your body needs the gaps in between.',
     reasons: [
-      '{aMood} day can pass in one position. This reminds your body that there are others.',
-      'Give your body two minutes, and {aMood} start carries into the next job.',
+      'Even {aMood} day can go by in one position. Your body likes a change.',
+      "It's easy to push on when you feel {mood}. Your body still needs the gaps.",
     ],
   },
 ];

@@ -7,11 +7,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'minimal',
     topics: ['worry', 'distraction', 'meetings'],
-    shortReason: "It's creativity that lets {aMood} mood wander.",
-    reasons: ["It needn't look like anything. Creativity on {aMood} day can be loops and boxes."],
+    mentionReason: 'A little idle creativity keeps hands busy.',
+    reasons: [
+      "It needn't look like anything. On {aMood} day, loops and boxes are creativity enough.",
+      'You feel {mood}, so let the pen wander. Creativity often starts in the margin.',
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so let the pen do the creativity. Your hand knows some shapes.',
-      'Creativity can be very small on {aMood} day. Lines and loops keep the hands company.',
+      "You feel {mood}, so there's nothing to get right. Loops and lines are creativity enough.",
+      'Creativity can be very small on {aMood} day. Just keep the pen moving.',
     ],
   },
   {
@@ -20,11 +23,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['boredom', 'distraction'],
-    shortReason: 'On {aMood} day, creativity can be just looking.',
-    reasons: ['Pick a colour to match feeling {mood}. Creativity is mostly noticing.'],
+    mentionReason: 'Creativity can be as simple as looking.',
+    reasons: [
+      "You're feeling {mood}, so pick a colour to match. Creativity is mostly noticing.",
+      'Even on {aMood} day, you pass a lot without seeing it. Creativity starts with a look.',
+    ],
     lowMoodReasons: [
-      '{aMood} day can look grey. This is creativity that only asks you to check.',
-      "You feel {mood}, so give your eyes an easy errand. That's creativity enough.",
+      '{aMood} day can look grey. Finding one colour in it is creativity enough.',
+      "When you feel {mood}, you needn't make anything. Looking counts as creativity too.",
     ],
   },
   {
@@ -33,13 +39,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['writing', 'sadness', 'procrastination'],
-    shortReason: 'One plain line is real creativity on {aMood} day.',
+    mentionReason: 'One plain line is creativity enough.',
     reasons: [
-      "You feel {mood}, and this moment won't come again. Creativity can keep it in a line.",
+      "You feel {mood}, and one line will help you remember it. That's creativity enough.",
+      'On {aMood} day, one true sentence is an easy way back to your creativity.',
     ],
     lowMoodReasons: [
       "Creativity needn't be cheerful. A sentence from {aMood} day can be a true one.",
-      'You feel {mood}, so describe the room instead. Creativity can start with a chair.',
+      'You feel {mood}, so just describe the room. That counts as creativity.',
     ],
   },
   {
@@ -48,11 +55,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['music', 'tiredness', 'irritation'],
-    shortReason: "It's creativity that needs no ideas on {aMood} day.",
-    reasons: ["You already know how it goes. It's creativity that fits inside {aMood} day."],
+    mentionReason: "It's creativity that needs no ideas.",
+    reasons: [
+      "You already know how it goes, so it's easy creativity for {aMood} day.",
+      "You're feeling {mood}, so join in. Creativity doesn't have to be in tune.",
+    ],
     lowMoodReasons: [
       "When you feel {mood}, borrow someone else's creativity. Nobody needs to hear.",
-      'A tune can carry itself when you feel {mood}. It still counts as creativity.',
+      'On {aMood} day, humming along is all the creativity you need.',
     ],
   },
   {
@@ -61,11 +71,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['tiredness', 'screens', 'illness'],
-    shortReason: 'Collecting is an easy kind of creativity for {aMood} day.',
-    reasons: ['See what catches your eye when you feel {mood}. Creativity will find a use for it.'],
+    mentionReason: 'Collecting is the easy end of creativity.',
+    reasons: [
+      'See what catches your eye while you feel {mood}. Creativity feeds on scraps like these.',
+      "On {aMood} day, keep one thing you like. It's how most creativity starts.",
+    ],
     lowMoodReasons: [
-      "You needn't make anything on {aMood} day. Creativity can just take something in.",
-      'Liking one thing is enough creativity for {aMood} day.',
+      "You needn't make anything on {aMood} day. Noticing what you like is creativity too.",
+      'When you feel {mood}, liking one thing is creativity enough.',
     ],
   },
   {
@@ -74,11 +87,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['making', 'procrastination', 'overload'],
-    shortReason: 'On {aMood} day, creativity only needs to be in reach.',
-    reasons: ['Things left out get picked up. You feel {mood}, so leave creativity an invitation.'],
+    mentionReason: 'Creativity is easier with things in reach.',
+    reasons: [
+      'Things left out get picked up. Do it while you feel {mood}, and creativity can follow.',
+      'Even on {aMood} day, the hard part of creativity is getting the things out.',
+    ],
     lowMoodReasons: [
-      'Starting can wait while you feel {mood}. This just keeps a seat for creativity.',
-      'You feel {mood}, so just find the pen or the needles. Creativity can sit with them.',
+      'Starting can wait while you feel {mood}. Creativity will be in reach when you want it.',
+      'On {aMood} day, just finding the pen or the needles is creativity enough.',
     ],
   },
   {
@@ -86,14 +102,15 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     pastTense: 'drew your cup without looking',
     durationMinutes: 3,
     effort: 'gentle',
-    topics: ['drawing', 'worry', 'sleep'],
-    shortReason: "It's creativity meant to go wonky, fit for {aMood} mood.",
+    topics: ['drawing', 'worry'],
+    mentionReason: "It's creativity that you can't get wrong.",
     reasons: [
-      'Nobody can do this well, which frees up creativity and adds a laugh to {aMood} day.',
+      "Nobody can do this well, so it's creativity with a laugh in it. It suits {aMood} day.",
+      "You feel {mood}, so try something silly. Creativity is freer when it can't go right.",
     ],
     lowMoodReasons: [
-      "You feel {mood}, so here is creativity that can't be got wrong.",
-      'Three minutes of looking is creativity, and a short break from feeling {mood}.',
+      "You feel {mood}, so here's a bit of creativity that you can't get wrong.",
+      'On {aMood} day, three minutes of wonky creativity can be a small break.',
     ],
   },
   {
@@ -102,11 +119,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['writing', 'overload', 'loneliness'],
-    shortReason: 'A little creativity lets you stand back from {aMood} day.',
-    reasons: ['“{mood}” is the working title. See what your creativity can do with it.'],
+    mentionReason: 'A little creativity helps you step back.',
+    reasons: [
+      '“{mood}” is the working title. With a little creativity, you can do better.',
+      'Even {aMood} day has a story in it. Naming it takes just a little creativity.',
+    ],
     lowMoodReasons: [
-      '{aMood} chapter is not the whole book. A few words of creativity can say so.',
-      'Naming {aMood} day takes a little creativity, and puts you just outside it.',
+      '{aMood} chapter is not the whole book. A little creativity can help you see that.',
+      'When you feel {mood}, a little creativity can help you step back from the day.',
     ],
   },
   {
@@ -115,11 +135,14 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 6,
     effort: 'minimal',
     topics: ['music', 'sadness', 'loneliness'],
-    shortReason: 'Choosing is creativity too. What does {mood} sound like?',
-    reasons: ['{aMood} day has a soundtrack somewhere, and finding it counts as creativity.'],
+    mentionReason: 'Choosing the songs is creativity too.',
+    reasons: [
+      '{aMood} day has a soundtrack somewhere, and finding it counts as creativity.',
+      'What does feeling {mood} sound like? Choosing the songs is creativity too.',
+    ],
     lowMoodReasons: [
-      'Songs can say {mood} for you. The only creativity needed is in the choosing.',
-      'You feel {mood}, and someone has sung about it. Let their creativity keep you company.',
+      'When you feel {mood}, a song can say it for you. Choosing is creativity enough.',
+      'Someone has sung about {aMood} day like this. Let their creativity keep you company.',
     ],
   },
   {
@@ -128,10 +151,10 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['making', 'energy', 'drawing', 'music'],
-    shortReason: 'Creativity has kept your place for {aMood} day like this.',
+    mentionReason: 'Creativity is easier without a blank page.',
     reasons: [
-      'The blank page is already gone, so creativity has a head start on {aMood} day.',
-      'Old ideas look different in {aMood} mood. Let your creativity have another go.',
+      "There's no blank page to face, so it's an easy way into creativity on {aMood} day.",
+      'Have another look while you feel {mood}. Creativity often picks up where it left off.',
     ],
   },
   {
@@ -140,10 +163,10 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['writing', 'procrastination', 'irritation'],
-    shortReason: 'Creativity runs freer on {aMood} day with no editor.',
+    mentionReason: 'Creativity runs freer with no editing.',
     reasons: [
       'You feel {mood}, so keep the pen going. Creativity tends to arrive around line three.',
-      "Nobody will read it. It's only to see what creativity does with {aMood} mood.",
+      'Nobody will read it. On {aMood} day, see where your creativity goes by itself.',
     ],
   },
   {
@@ -152,9 +175,9 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['decision', 'energy', 'hope'],
-    shortReason: '{aMood} mood is all that creativity needs for a list.',
+    mentionReason: 'Bad ideas are how creativity warms up.',
     reasons: [
-      'Creativity hides its best ones behind the bad ones, and {aMood} day has time to dig.',
+      'Creativity warms up on the bad ideas, and they come easily on {aMood} day.',
       'You feel {mood}, so aim for silly. Creativity warms up at about number seven.',
     ],
   },
@@ -165,10 +188,10 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     effort: 'moderate',
     needsDaylight: true,
     topics: ['drawing', 'outdoors', 'calm'],
-    shortReason: 'On {aMood} day, creativity has a subject right there.',
+    mentionReason: "Creativity can start with what's right there.",
     reasons: [
-      "You've seen it a hundred times. On {aMood} day, creativity lets you see it once more.",
-      "The view keeps still, so creativity can take its time. It's a calm use of {aMood} mood.",
+      "You've seen it a hundred times. On {aMood} day, a little creativity makes it new.",
+      'You feel {mood}, so take your time over it. Creativity is mostly looking closely.',
     ],
   },
   {
@@ -177,10 +200,10 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['food', 'boredom', 'freeTime'],
-    shortReason: "It's creativity you can eat at the end of {aMood} day.",
+    mentionReason: "It's creativity that you get to eat.",
     reasons: [
-      'One swap makes it an experiment. You feel {mood}, so let creativity into the kitchen.',
-      "You'd be eating anyway. {aMood} mood can turn that into creativity.",
+      "You're feeling {mood}, so change one ingredient. It's creativity that you get to eat.",
+      "You'd be eating anyway, and {aMood} day has room for a little creativity.",
     ],
   },
   {
@@ -188,11 +211,11 @@ export const CREATIVITY_TASKS: LibraryTask[] = [
     pastTense: 'showed someone a thing you made',
     durationMinutes: 5,
     effort: 'moderate',
-    topics: ['making', 'friends', 'hope'],
-    shortReason: 'Creativity is easier to share when you feel {mood}.',
+    topics: ['making', 'hope'],
+    mentionReason: "Creativity is more fun when it's shared.",
     reasons: [
-      "Creativity grows when it's seen, and {aMood} day is a safe one to try.",
-      'Rough things are more fun to talk about. Let {aMood} mood speak up for your creativity.',
+      'Creativity is more fun shared, and that takes less nerve on {aMood} day.',
+      'Show it while you feel {mood}. Creativity often picks up once someone has seen it.',
     ],
   },
 ];

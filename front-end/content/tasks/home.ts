@@ -7,11 +7,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['clutter', 'distraction'],
-    shortReason: 'Five is enough to change how home feels on {aMood} day.',
-    reasons: ['You feel {mood}, and home only needs a nudge. You can stop at five.'],
+    mentionReason: 'Five things is enough to make home calmer.',
+    reasons: [
+      'You feel {mood}, so give your home a quick nudge. You can stop at five.',
+      'On {aMood} day, five things is enough to make home feel calmer.',
+    ],
     lowMoodReasons: [
       "Home needn't be tidy on {aMood} day. Five things is small enough to finish.",
-      'When you feel {mood}, a small change you can see helps. Five things at home will do it.',
+      'When you feel {mood}, it helps to see one small change at home. Five things will do it.',
     ],
   },
   {
@@ -20,10 +23,13 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['sleep', 'tiredness'],
-    shortReason: 'It leaves a kind spot at home for after {aMood} day.',
-    reasons: ['A tug at the covers while you feel {mood}, and home is ready for you tonight.'],
+    mentionReason: "It's one nice thing waiting at home tonight.",
+    reasons: [
+      "Do it while you feel {mood}, and there's something nice waiting at home tonight.",
+      'Even {aMood} day ends better at home with a made bed to get into.',
+    ],
     lowMoodReasons: [
-      "You feel {mood}, so it needn't be neat. It's just one soft place at home for later.",
+      "You feel {mood}, so it needn't be neat. It's just somewhere soft at home for later.",
       'After {aMood} day, it helps to find one kind thing waiting at home.',
     ],
   },
@@ -33,11 +39,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['dishes', 'clutter'],
-    shortReason: 'One trip is enough to make home calmer on {aMood} day.',
-    reasons: ['They gather quietly all over a home. One round gives {aMood} day a clearer view.'],
+    mentionReason: 'One trip is enough to make home calmer.',
+    reasons: [
+      'They gather all over a home, even on {aMood} day. One trip clears the view.',
+      'You feel {mood}, so do one quick round. Home will look better straight away.',
+    ],
     lowMoodReasons: [
       'Washing them can wait while you feel {mood}. Home looks better for the trip alone.',
-      'Cups gather at home when you feel {mood}. Moving them is the whole job.',
+      'Cups pile up at home on {aMood} day. Moving them is the whole job.',
     ],
   },
   {
@@ -46,11 +55,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['illness', 'irritation', 'outdoors'],
-    shortReason: 'On {aMood} day, let the window freshen your home.',
-    reasons: ["It's the quickest way to change a home, and it goes nicely with {aMood} start."],
+    mentionReason: 'Fresh air makes home an easier place to be.',
+    reasons: [
+      "It's the quickest way to freshen your home, and a nice start to {aMood} day.",
+      'You feel {mood}, and some fresh air will help your home feel the same.',
+    ],
     lowMoodReasons: [
-      'When you feel {mood}, let the air do it. Nothing at home needs tidying first.',
-      'Home can get stuffy around {aMood} mood. This takes one handle and no effort.',
+      'When you feel {mood}, an open window is enough. Nothing at home needs tidying first.',
+      'Home can feel stuffy on {aMood} day. Opening a window takes almost nothing.',
     ],
   },
   {
@@ -59,11 +71,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['laundry', 'clutter'],
-    shortReason: 'One heap is a fair start at home when you feel {mood}.',
-    reasons: ['Home feels calmer with one pile than six, and {aMood} day needs no more.'],
+    mentionReason: 'Home feels calmer with just one pile.',
+    reasons: [
+      'Home feels calmer with one pile than six, and that will do for {aMood} day.',
+      "Round it up while you feel {mood}. It's half the job, and home looks better for it.",
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so no washing yet. Just give it one corner of your home.',
-      'On {aMood} day, home only needs the clothes off the floor. Clean can come later.',
+      'You feel {mood}, so the washing can wait. One pile is enough to make home calmer.',
+      'On {aMood} day, getting it into one heap is enough for home. Clean can come later.',
     ],
   },
   {
@@ -72,11 +87,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'loneliness', 'soreness'],
-    shortReason: '{aMood} day needs one place at home to land.',
-    reasons: ['A cushion and a lamp will do. Give {aMood} mood somewhere to sit at home.'],
+    mentionReason: 'It helps to have one cosy place at home.',
+    reasons: [
+      'A cushion and a lamp will do. Even {aMood} day needs somewhere to sit down at home.',
+      "Set it up while you feel {mood}, and there's a cosy spot at home whenever you want it.",
+    ],
     lowMoodReasons: [
       'Home can look after you a little while you feel {mood}. One corner is enough.',
-      'You feel {mood}, so make a nest. The other parts of home can stay as they are.',
+      'On {aMood} day, one cosy spot is all you need from home. The rest can stay as it is.',
     ],
   },
   {
@@ -85,13 +103,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['worry', 'clutter', 'dishes'],
-    shortReason: 'It gives {aMood} day one job at home that stays small.',
+    mentionReason: "It's a small job, and home shows it at once.",
     reasons: [
-      "You'll notice it each time you pass, so a little of {aMood} day stays in your home.",
+      "It's a quick job for {aMood} day, and you'll notice it whenever you're home.",
+      'You feel {mood}, so take three minutes. Home will look cared for straight away.',
     ],
     lowMoodReasons: [
-      'Simple handwork can be a relief when you feel {mood}, and home shows it at once.',
-      'One clean patch of home is something to rest your eyes on during {aMood} day.',
+      'A simple job can be a relief when you feel {mood}, and home shows it at once.',
+      'On {aMood} day, it helps to have one clean patch of home to look at.',
     ],
   },
   {
@@ -100,11 +119,14 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['overload', 'errands', 'meetings'],
-    shortReason: "It's a quick job at home that outlasts {aMood} day.",
-    reasons: ['Do it while you feel {mood}, and tomorrow starts with no hunt around your home.'],
+    mentionReason: "You'll leave home with less to remember.",
+    reasons: [
+      "Do it while you feel {mood}, and you'll leave home tomorrow without a hunt.",
+      'A few minutes out of {aMood} day makes it easier to leave home tomorrow.',
+    ],
     lowMoodReasons: [
-      'Remembering is harder when you feel {mood}. Let a spot at home do it for you.',
-      'You feel {mood}, so be kind to tomorrow. Leaving home will take less thought.',
+      'Remembering is harder when you feel {mood}. This way you can leave home without thinking.',
+      'On {aMood} day, one small favour for tomorrow is plenty. Leaving home will be easier.',
     ],
   },
   {
@@ -113,9 +135,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['food', 'tiredness'],
-    shortReason: 'Eating from home is one less choice on {aMood} day.',
+    mentionReason: "There's probably something easy at home.",
     reasons: [
       "There's probably a meal at home already. It's easier to spot while you feel {mood}.",
+      "Even on {aMood} day, it's nice to know there's a meal waiting at home.",
     ],
     lowMoodReasons: [
       'Choosing is tiring when you feel {mood}. Whatever is at home will do, toast included.',
@@ -128,10 +151,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['clutter', 'energy', 'freeTime'],
-    shortReason: "It's a piece of home with edges, right for {aMood} day.",
+    mentionReason: 'One tidy corner changes how home feels.',
     reasons: [
-      'You feel {mood}, so take on one small part of home. Something lost may turn up.',
-      '{aMood} mood makes it easier to let things go, and home gets some space back.',
+      'You feel {mood}, so take on one small corner of home. Something lost may turn up.',
+      "It's easier to let things go on {aMood} day, and you get a bit of your home back.",
     ],
   },
   {
@@ -140,10 +163,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['laundry', 'calm'],
-    shortReason: 'One load keeps home ticking over while you feel {mood}.',
+    mentionReason: 'One load keeps things ticking over at home.',
     reasons: [
-      "It's the kind of home job that goes well with music and {aMood} mood.",
-      'Do it on {aMood} day, and a busier one finds clean clothes at home.',
+      'You feel {mood}, so put some music on. One load keeps things ticking over at home.',
+      "One load won't take much of {aMood} day, and it's one less pile at home.",
     ],
   },
   {
@@ -152,10 +175,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['dishes', 'food', 'clutter'],
-    shortReason: 'On {aMood} day, home is easiest to lift from the kitchen.',
+    mentionReason: 'A clearer kitchen lifts the whole home.',
     reasons: [
-      'Ten minutes of {aMood} day goes further here than anywhere else at home.',
-      "The timer says when it's done. You feel {mood}, and the next meal at home starts easier.",
+      'On {aMood} day, ten minutes in the kitchen does more for home than an hour elsewhere.',
+      'Do it while you feel {mood}, and your next meal at home starts with a clear counter.',
     ],
   },
   {
@@ -164,10 +187,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['repairs', 'procrastination', 'irritation'],
-    shortReason: 'Home snags are quicker to face when you feel {mood}.',
+    mentionReason: "That's one less thing to put up with at home.",
     reasons: [
-      'Every home has one. Give it a bit of {aMood} day and you can stop noticing it.',
-      '{aMood} mood can put up with the fiddly part, and home will nag you a little less.',
+      'Every home has one. See to it on {aMood} day and you can stop noticing it.',
+      'Fiddly jobs are easier when you feel {mood}, and home will nag you a little less.',
     ],
   },
   {
@@ -176,10 +199,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 8,
     effort: 'moderate',
     topics: ['errands', 'food'],
-    shortReason: 'A look around home saves {aMood} day a second trip.',
+    mentionReason: 'A look around home saves a second trip.',
     reasons: [
       'See what home is short of while you feel {mood}. The list can remember from there.',
-      'A few minutes of {aMood} start keeps home stocked for the days after.',
+      'A few minutes on {aMood} day saves you coming home without the one thing you needed.',
     ],
   },
   {
@@ -188,10 +211,10 @@ export const HOME_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'boredom', 'calm'],
-    shortReason: 'Let your home show a bit of {aMood} mood.',
+    mentionReason: 'Home is nicer with a favourite in view.',
     reasons: [
-      'Favourites fade into a home over time. {aMood} day is a reason to bring one forward.',
-      'You feel {mood}, and home can feel new for nothing. Try it by the kettle.',
+      'You stop seeing your favourite things at home. Bring one out on {aMood} day.',
+      "You're feeling {mood}, so give your home a small lift. It costs nothing.",
     ],
   },
 ];

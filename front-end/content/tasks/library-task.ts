@@ -13,12 +13,14 @@ export interface LibraryTask {
   needsDaylight?: true;
   /** Ordered by relevance, highest first. */
   topics: Topic[];
+  /** Prefers this task when the clause of a matched topic has such a word: "call my sister". */
+  actionPattern?: RegExp;
+  /** Names the area. It follows a sentence that names one of `topics` and any mood. */
+  mentionReason: string;
   /**
-   * Suits every mood that the task is offered at, and fits after a sentence that names a topic.
-   * Each reason names the area and the mood: `{mood}` is "okay" and `{aMood}` is "an okay".
+   * For mood 3 to 5 without a matched topic. Each reason names the area and the mood: `{mood}` is
+   * "okay" and `{aMood}` is "an okay".
    */
-  shortReason: string;
-  /** For mood 3 to 5. */
   reasons: string[];
   /** For mood 1 and 2. A `moderate` task has none. */
   lowMoodReasons?: string[];

@@ -6,12 +6,15 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'wrote down what was circling',
     durationMinutes: 5,
     effort: 'gentle',
-    topics: ['worry', 'sleep', 'decision'],
-    shortReason: 'Paper can hold it for your mind through {aMood} day.',
-    reasons: ["Even when you feel {mood}, the mind repeats whatever it's afraid to forget."],
+    topics: ['worry', 'sleep', 'decision', 'deadline', 'study'],
+    mentionReason: 'On paper, it takes up less of your mind.',
+    reasons: [
+      "Even when you feel {mood}, your mind repeats what it's afraid to forget. Paper helps.",
+      "Even on {aMood} day, something can keep circling. On paper, it's off your mind.",
+    ],
     lowMoodReasons: [
       'Feeling {mood} is enough to carry. Let a page take some of it off your mind.',
-      'Thoughts loop more when you feel {mood}. Written down, they can leave your mind be.',
+      'Thoughts loop more when you feel {mood}. Writing them down gives your mind a break.',
     ],
   },
   {
@@ -19,12 +22,15 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'slowed your breathing for ten rounds',
     durationMinutes: 2,
     effort: 'minimal',
-    topics: ['worry', 'irritation', 'meetings'],
-    shortReason: 'A long breath out steadies the mind on {aMood} day.',
-    reasons: ['Counting gives your mind one plain job, which sets an easy pace for {aMood} day.'],
+    topics: ['worry', 'irritation', 'meetings', 'study'],
+    mentionReason: 'A long breath out steadies the mind.',
+    reasons: [
+      'Two slow minutes settle your mind and set an easy pace for {aMood} day.',
+      "You don't have to feel worse than {mood} to need a breather. It clears the mind.",
+    ],
     lowMoodReasons: [
       'You feel {mood}, so this needs no thinking. Your mind can just follow the numbers.',
-      "You don't have to argue with {aMood} mood. Slow the breath and the mind often follows.",
+      "You don't have to talk yourself out of {aMood} day. Breathe, and your mind may slow too.",
     ],
   },
   {
@@ -33,11 +39,14 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['distraction', 'worry'],
-    shortReason: 'It brings your mind back to the room on {aMood} day.',
-    reasons: ['The mind runs ahead, even on {aMood} day. Looking around calls it back.'],
+    mentionReason: 'This brings your mind back to the room.',
+    reasons: [
+      'Your mind runs ahead, even on {aMood} day. Looking around calls it back.',
+      'You feel {mood}, so take a look at where you are. It slows the mind down nicely.',
+    ],
     lowMoodReasons: [
-      '{aMood} mood pulls the mind inward. Five plain things give it somewhere else to be.',
-      'When you feel {mood}, the room is steadier than the mind. Borrow from it.',
+      'Your mind turns inward on {aMood} day. Five plain things give it somewhere else to be.',
+      'When you feel {mood}, it can steady your mind to look at something ordinary.',
     ],
   },
   {
@@ -46,13 +55,14 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sadness', 'irritation', 'loneliness'],
-    shortReason: "There's more to it than “{mood}”, and your mind knows what.",
+    mentionReason: 'Naming it makes it easier on your mind.',
     reasons: [
-      '“{mood}” is the first word. Finding three more helps your mind see the shape of it.',
+      "“{mood}” is a start. Three more words may show you what's really on your mind.",
+      'Even {aMood} day has more than one feeling in it. Naming them clears the mind.',
     ],
     lowMoodReasons: [
-      '{aMood} feeling is easier for the mind to hold once it has a name.',
-      "You needn't explain feeling {mood}. Three words are enough for your mind to set it down.",
+      '{aMood} day is a little easier on your mind once you have words for it.',
+      "You needn't explain why you feel {mood}. Three words can ease your mind a little.",
     ],
   },
   {
@@ -60,14 +70,15 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'just listened to one song',
     durationMinutes: 4,
     effort: 'minimal',
-    topics: ['distraction', 'tiredness', 'sadness'],
-    shortReason: 'One song is a place for your mind to sit on {aMood} day.',
+    topics: ['distraction', 'tiredness', 'sadness', 'sleep'],
+    mentionReason: 'Let your mind have one thing at a time.',
     reasons: [
-      'Your mind rarely gets just one thing at once. Pick a song that goes with feeling {mood}.',
+      'Your mind rarely gets one thing at a time. On {aMood} day, let it have a song.',
+      "You're feeling {mood}, so pick a song to match and give your mind a few minutes off.",
     ],
     lowMoodReasons: [
-      'When you feel {mood}, listening is enough. The song can lead your mind for a bit.',
-      '{aMood} mood needs no fixing for the length of a song. Your mind can just ride along.',
+      'When you feel {mood}, listening is enough. Let the song fill your mind for a bit.',
+      "You don't have to fix {aMood} day. Give your mind the length of a song off.",
     ],
   },
   {
@@ -75,12 +86,15 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'spoke to yourself like a friend',
     durationMinutes: 3,
     effort: 'minimal',
-    topics: ['sadness', 'loneliness', 'procrastination'],
-    shortReason: 'Your mind could use a friendly voice on {aMood} day.',
-    reasons: ['Kind words come easily when you feel {mood}. Let your own mind hear some.'],
+    topics: ['sadness', 'loneliness', 'procrastination', 'study'],
+    mentionReason: 'Your mind could use a friendly voice.',
+    reasons: [
+      'Kind words come more easily when you feel {mood}. Keep a few in mind for yourself.',
+      'Even on {aMood} day, your mind can be harder on you than a friend would be.',
+    ],
     lowMoodReasons: [
       "The mind can be harsh when you feel {mood}. You'd never talk to a friend that way.",
-      "You feel {mood}, and that calls for kindness. Give your mind the words you'd give away.",
+      "On {aMood} day you'd be gentle with a friend. Your own mind could use the same.",
     ],
   },
   {
@@ -88,14 +102,15 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'left one thought for the next day',
     durationMinutes: 2,
     effort: 'gentle',
-    topics: ['overload', 'tiredness', 'bills'],
-    shortReason: "Your mind needn't hold it all, even feeling {mood}.",
+    topics: ['overload', 'tiredness', 'bills', 'sleep'],
+    mentionReason: "Your mind doesn't have to hold it all today.",
     reasons: [
-      'Something on your mind will keep overnight. That leaves more of {aMood} day for you.',
+      'Something on your mind can wait a night. No need to spend {aMood} day on it.',
+      'You feel {mood}, and one less thing on your mind will help it last.',
     ],
     lowMoodReasons: [
-      '{aMood} day is no time to solve everything. Let your mind off one thing.',
-      "Everything seems urgent to the mind when you feel {mood}. At least one thing isn't.",
+      '{aMood} day is no time to solve everything. Take one thing off your mind.',
+      "Everything on your mind seems urgent when you feel {mood}. At least one thing isn't.",
     ],
   },
   {
@@ -104,13 +119,14 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['distraction', 'calm', 'illness'],
-    shortReason: 'Listening gives your mind a still point in {aMood} day.',
+    mentionReason: 'Just listening gives your mind a break.',
     reasons: [
-      "There are more than you'd guess, and {aMood} mood leaves your mind free to find them.",
+      'Even {aMood} day can be noisy inside. A minute of listening quiets your mind.',
+      "While you feel {mood}, give your mind a quiet minute. You'll hear more than you expect.",
     ],
     lowMoodReasons: [
       'You feel {mood}, so stay just where you are. Your mind only has to listen.',
-      "It's hard to stop thinking on {aMood} day, and easier to give the mind a sound.",
+      "It's hard to stop thinking on {aMood} day. Listening gives your mind something else.",
     ],
   },
   {
@@ -120,11 +136,14 @@ export const MIND_TASKS: LibraryTask[] = [
     effort: 'gentle',
     needsDaylight: true,
     topics: ['outdoors', 'tiredness', 'screens'],
-    shortReason: 'A wide view gives the mind space on {aMood} day.',
-    reasons: ['Clouds are in no hurry. While you feel {mood}, let your mind go at their speed.'],
+    mentionReason: 'A wide view gives your mind some space.',
+    reasons: [
+      'Clouds are in no hurry. On {aMood} day, let your mind go at their speed.',
+      "You're feeling {mood}, and looking up for a while leaves your mind clearer still.",
+    ],
     lowMoodReasons: [
-      'Feeling {mood} makes the world seem small. The sky gives your mind a bit more of it.',
-      'The sky asks nothing of {aMood} mood. Let your mind sit out there for a bit.',
+      'The world can shrink when you feel {mood}. The sky gives your mind a bit more room.',
+      'On {aMood} day, just looking up is enough. It gives your mind some space.',
     ],
   },
   {
@@ -132,11 +151,11 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: 'listed it all and circled one thing',
     durationMinutes: 10,
     effort: 'moderate',
-    topics: ['overload', 'distraction', 'deadline', 'errands'],
-    shortReason: 'On {aMood} day, a full page beats a full mind.',
+    topics: ['overload', 'study', 'deadline', 'distraction', 'errands'],
+    mentionReason: 'A list is easier to face than a full mind.',
     reasons: [
-      'Things look endless in the mind and shorter on paper. One is plenty for {aMood} day.',
-      'Sort it while you feel {mood}, and your mind can stop keeping count.',
+      'The list is longer in your mind than on paper. One thing is plenty for {aMood} day.',
+      'Sort it out while you feel {mood}, and your mind can stop keeping count.',
     ],
   },
   {
@@ -145,10 +164,10 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['boredom', 'screens', 'freeTime'],
-    shortReason: 'Pages take your mind somewhere else on {aMood} day.',
+    mentionReason: 'A few pages take your mind somewhere else.',
     reasons: [
-      "A book goes at your mind's own speed, which is a pleasure when you feel {mood}.",
-      '{aMood} day has room for a few pages. Your mind may want a sixth.',
+      'Reading comes more easily when you feel {mood}, and it takes your mind somewhere new.',
+      '{aMood} day has room for a few pages, and they slow your mind down.',
     ],
   },
   {
@@ -157,10 +176,10 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'calm'],
-    shortReason: 'Your mind finds them faster when you feel {mood}.',
+    mentionReason: 'The good bits slip your mind so easily.',
     reasons: [
-      'The mind files these away too quickly. {aMood} day is the time to get them back.',
-      'Save them on {aMood} day, and your mind has them for a harder one.',
+      "Good things slip your mind quickly. They're easier to recall while you feel {mood}.",
+      "Write them down on {aMood} day, and they'll come to mind on a harder one.",
     ],
   },
   {
@@ -168,11 +187,11 @@ export const MIND_TASKS: LibraryTask[] = [
     pastTense: "looked up something you'd wondered about",
     durationMinutes: 10,
     effort: 'moderate',
-    topics: ['energy', 'boredom', 'study'],
-    shortReason: 'Feeling {mood} leaves your mind room to be curious.',
+    topics: ['energy', 'boredom', 'freeTime'],
+    mentionReason: 'Give your mind something new to enjoy.',
     reasons: [
-      "It needn't be useful. {aMood} day can spare your mind ten minutes of wandering.",
-      'Your mind has been saving that question, and {aMood} mood is a fine time to ask.',
+      "You're feeling {mood}, so let your mind be curious for no reason at all.",
+      "{aMood} day has room for a question that's been at the back of your mind.",
     ],
   },
   {
@@ -181,10 +200,10 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['decision', 'procrastination', 'jobSearch'],
-    shortReason: 'Options look plainer to the mind on {aMood} day.',
+    mentionReason: 'A pen helps you find out your own mind.',
     reasons: [
-      "You needn't settle it. Just see what your mind makes of it while you feel {mood}.",
-      'The mind goes in circles and a pen goes in lines. {aMood} day is a fair time to try it.',
+      "It's easier to know your own mind while you feel {mood}. You needn't settle it today.",
+      '{aMood} day has room to think it through, so it stops going round in your mind.',
     ],
   },
   {
@@ -193,10 +212,10 @@ export const MIND_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['screens', 'distraction', 'inbox'],
-    shortReason: 'Do it while you feel {mood}, and your mind stays quieter.',
+    mentionReason: "That's one less thing tugging at your mind.",
     reasons: [
-      'Each buzz borrows a bit of your mind. Keep more of {aMood} day for yourself.',
-      'One switch on {aMood} day leaves your mind quieter on all the ones after.',
+      'Even on {aMood} day, every ping pulls your mind away. This one stays fixed.',
+      'You feel {mood}, and your mind will stay clearer with one less thing buzzing.',
     ],
   },
 ];

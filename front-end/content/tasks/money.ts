@@ -6,12 +6,15 @@ export const MONEY_TASKS: LibraryTask[] = [
     pastTense: 'wrote down a question for later',
     durationMinutes: 3,
     effort: 'gentle',
-    topics: ['worry', 'money', 'decision'],
-    shortReason: 'Money questions can wait on paper through {aMood} day.',
-    reasons: ["You feel {mood}, and money needn't take over the day. Just catch the question."],
+    topics: ['money', 'paperwork', 'saving'],
+    mentionReason: 'The money question can wait on paper.',
+    reasons: [
+      "You feel {mood}, and money needn't change that. Note the question and leave it there.",
+      'Money questions can nag even on {aMood} day. Written down, this one can wait.',
+    ],
     lowMoodReasons: [
-      'Money looks worse when you feel {mood}. Park it on paper for a steadier day.',
-      '{aMood} day is not the one to solve money on. Naming the question is enough.',
+      'Money looks worse when you feel {mood}. Leave it on paper for a steadier day.',
+      "You don't have to sort out money on {aMood} day. Naming the question is enough.",
     ],
   },
   {
@@ -20,11 +23,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['spending', 'inbox', 'screens'],
-    shortReason: 'One tap on {aMood} day, and less asks for your money.',
-    reasons: ['Do it once while you feel {mood}, and it goes on guarding your money by itself.'],
+    mentionReason: "That's one less thing asking for your money.",
+    reasons: [
+      "Do it once while you feel {mood}, and that's one less shop asking for your money.",
+      "It's an easy money job for {aMood} day, and it stays done.",
+    ],
     lowMoodReasons: [
       "You feel {mood}, so here's a money job with no numbers in it.",
-      'Shops are persuasive when you feel {mood}. This gives your money one less voice.',
+      "Shops are persuasive on {aMood} day. That's one less asking for your money.",
     ],
   },
   {
@@ -33,11 +39,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['bills', 'clutter', 'paperwork'],
-    shortReason: 'Gathering is enough for money on {aMood} day.',
-    reasons: ["Money papers seem fewer in one pile, and it won't take much out of {aMood} day."],
+    mentionReason: 'Money papers look fewer in one pile.',
+    reasons: [
+      "Money papers look fewer in one pile, and that's enough for {aMood} day.",
+      'Gather them while you feel {mood}, and the next money job is half done.',
+    ],
     lowMoodReasons: [
       "There's no need to read about money while you feel {mood}. They'll keep in a pile.",
-      'You feel {mood}, so nothing needs opening. Money papers just get a place to wait.',
+      'On {aMood} day, nothing needs opening. Just give the money papers a place to wait.',
     ],
   },
   {
@@ -46,11 +55,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['bills', 'distraction', 'overload'],
-    shortReason: 'Let your phone mind the money dates on {aMood} day.',
-    reasons: ["Once it's set, that money date can stop interrupting {aMood} day."],
+    mentionReason: 'Let your phone remember the money dates.',
+    reasons: [
+      "Set it once, and that money date won't keep interrupting {aMood} day.",
+      "Do it while you feel {mood}, and there's one less money date to remember.",
+    ],
     lowMoodReasons: [
-      'Feeling {mood} is enough to hold. Your phone can carry this bit of money admin.',
-      'On {aMood} day, one money date is better kept by a phone than by you.',
+      'You have enough to carry when you feel {mood}. Let your phone remember the money dates.',
+      "On {aMood} day, it's a relief to have one less money date to remember.",
     ],
   },
   {
@@ -59,11 +71,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['sadness', 'boredom', 'freeTime'],
-    shortReason: "It's a treat for {aMood} day that needs no more money.",
-    reasons: ['A book, a tea, a game. You feel {mood}, and that money can still do you some good.'],
+    mentionReason: "A small comfort needn't take more money.",
+    reasons: [
+      'A book, a tea, a game. You feel {mood}, so enjoy what your money already bought.',
+      '{aMood} day deserves a treat, and this one takes no more money.',
+    ],
     lowMoodReasons: [
-      '{aMood} day deserves a comfort, and this one takes no more money.',
-      'You feel {mood}, so let money you spent before look after you now.',
+      '{aMood} day calls for some comfort, and this takes no more money.',
+      'You feel {mood}, so have something nice. The money is already spent.',
     ],
   },
   {
@@ -72,11 +87,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['spending', 'tiredness', 'irritation'],
-    shortReason: 'Even on {aMood} day, waiting costs no money.',
-    reasons: ['It will still be there after {aMood} day. Let your money sleep on it.'],
+    mentionReason: "Money choices are easier after a night's wait.",
+    reasons: [
+      "It's easy to spend money on {aMood} day. If you still want it tomorrow, it'll be there.",
+      "Even when you feel {mood}, money choices are clearer after a night's sleep.",
+    ],
     lowMoodReasons: [
-      'Buying can feel like a cure for {aMood} day. Let your money wait one night.',
-      'Money choices keep. If you still want it after {aMood} day, it will be there.',
+      'Spending money can look like a fix for {aMood} day. See how it looks tomorrow.',
+      'Money choices are harder when you feel {mood}. This one can wait a night.',
     ],
   },
   {
@@ -84,12 +102,15 @@ export const MONEY_TASKS: LibraryTask[] = [
     pastTense: 'cleared out your wallet or bag',
     durationMinutes: 4,
     effort: 'minimal',
-    topics: ['clutter', 'tiredness'],
-    shortReason: "It's money care with no sums, fit for {aMood} day.",
-    reasons: ['You feel {mood}, so tidy where your money lives. You may even find some.'],
+    topics: ['clutter'],
+    mentionReason: "It's a money job with no sums in it.",
+    reasons: [
+      "You feel {mood}, so here's a quick tidy. You may even find some money.",
+      "It's a money job with no sums in it, so it won't spoil {aMood} day.",
+    ],
     lowMoodReasons: [
-      'You can do this sitting down and feeling {mood}, and it still counts for money.',
-      "It's the lightest money job there is, which is the right size for {aMood} day.",
+      "You feel {mood}, so here's a money job you can do sitting down, with no sums.",
+      "It's the lightest money job there is, and that's plenty for {aMood} day.",
     ],
   },
   {
@@ -97,11 +118,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     pastTense: 'noted the last thing you bought',
     durationMinutes: 2,
     effort: 'gentle',
-    topics: ['spending', 'money', 'sleep'],
-    shortReason: 'Just noticing money is enough while you feel {mood}.',
-    reasons: ['Money is easier to know one line at a time, and {aMood} day has room for a line.'],
+    topics: ['spending', 'money'],
+    mentionReason: 'Just noticing where money goes is enough.',
+    reasons: [
+      'Money is easier to follow one line at a time. On {aMood} day, one line will do.',
+      "It's easier to look at money kindly when you feel {mood}. Just notice, that's all.",
+    ],
     lowMoodReasons: [
-      'No judging on {aMood} day. Where the money went is only a fact.',
+      "No judging on {aMood} day. You're only noticing where a bit of money went.",
       "You feel {mood}, so one line about money is plenty. There's nothing to add up.",
     ],
   },
@@ -111,11 +135,14 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['loneliness', 'friends', 'money'],
-    shortReason: 'Give {aMood} mood something ahead that takes no money.',
-    reasons: ['Some of the best plans need no money, and {aMood} day is the time to spot one.'],
+    mentionReason: "Something nice ahead needn't take money.",
+    reasons: [
+      "Some of the best plans take no money, and they're easier to think of on {aMood} day.",
+      "While you feel {mood}, line up something to look forward to. It needn't take money.",
+    ],
     lowMoodReasons: [
-      "Something to look forward to helps when you feel {mood}, and money needn't come into it.",
-      "On {aMood} day it helps to have something ahead, and it needn't take any money.",
+      "It helps to have something ahead when you feel {mood}, and money needn't come into it.",
+      "On {aMood} day, one small thing to look forward to helps. It needn't take money.",
     ],
   },
   {
@@ -124,10 +151,10 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['money', 'procrastination', 'bills'],
-    shortReason: 'Money is easier to look at when you feel {mood}.',
+    mentionReason: 'With money, knowing is easier than guessing.',
     reasons: [
-      'A number is lighter than a guess. Take one look at your money, then have {aMood} day.',
-      'Looking at money in {aMood} mood makes the next look easier too.',
+      'With money, knowing beats guessing. Take one look, then get on with {aMood} day.',
+      'Money is easier to look at while you feel {mood}, and one look is enough.',
     ],
   },
   {
@@ -135,11 +162,11 @@ export const MONEY_TASKS: LibraryTask[] = [
     pastTense: "found a subscription you don't use",
     durationMinutes: 10,
     effort: 'moderate',
-    topics: ['spending', 'energy'],
-    shortReason: 'Ten minutes of {aMood} day could save money for months.',
+    topics: ['spending', 'saving'],
+    mentionReason: 'It could save you money every month.',
     reasons: [
-      'They count on being forgotten. You feel {mood}, so go and get that money back.',
-      "It's the rare money job that stays done, and {aMood} mood can face the cancel page.",
+      'They count on being forgotten. Have a look while you feel {mood}, and keep the money.',
+      'Ten minutes on {aMood} day could save you money every month.',
     ],
   },
   {
@@ -148,10 +175,10 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['bills', 'paperwork', 'procrastination'],
-    shortReason: 'Money admin is easier to open when you feel {mood}.',
+    mentionReason: 'With money, opening it is the hard part.',
     reasons: [
-      'Opening it is the hard part of most money jobs. {aMood} day can take that much.',
-      'See what it wants while you feel {mood}. The money part can come another time.',
+      "Opening it is the hard part of most money jobs, and that's easier on {aMood} day.",
+      'See what it needs while you feel {mood}. The money part can come another time.',
     ],
   },
   {
@@ -160,10 +187,10 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['food', 'errands', 'calm'],
-    shortReason: 'Food in the cupboard is money saved on {aMood} day.',
+    mentionReason: "Using what's in saves money and a trip.",
     reasons: [
-      'A little planning on {aMood} day keeps money out of the last-minute shop.',
-      "It's a small puzzle for {aMood} mood, and the prize is money left over.",
+      'A little planning on {aMood} day saves money on last-minute shops.',
+      "Plan them while you feel {mood}, and you'll save money on the tired evenings.",
     ],
   },
   {
@@ -172,10 +199,10 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['saving', 'hope'],
-    shortReason: '{aMood} day is a fine time to give money a purpose.',
+    mentionReason: 'Money is easier to keep when it has a purpose.',
     reasons: [
-      "Money is easier to keep when it's for something. Dream a bit while you feel {mood}.",
-      'No amount needed yet. Just let {aMood} mood say what the money would be for.',
+      'You feel {mood}, so think about the nice side of money. What would you like it for?',
+      "It's nice to daydream on {aMood} day. Money is easier to save with a reason.",
     ],
   },
   {
@@ -184,10 +211,10 @@ export const MONEY_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['money', 'spending', 'saving', 'calm'],
-    shortReason: '{aMood} mood lets you be simply curious about money.',
+    mentionReason: 'A quick look shows where the money goes.',
     reasons: [
-      'A week of money is a short read, and {aMood} mood makes you a fair reader.',
-      "Nothing has to change on {aMood} day. It's just useful to know where money goes.",
+      "It's easier to be curious about money when you feel {mood}. Nothing needs fixing.",
+      'On {aMood} day, you can see where the money went without being hard on yourself.',
     ],
   },
 ];

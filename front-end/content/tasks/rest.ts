@@ -7,11 +7,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['tiredness', 'sleep', 'illness', 'soreness'],
-    shortReason: 'Being still is rest enough on {aMood} day.',
-    reasons: ['You can rest before you need to. It helps {aMood} mood last the day.'],
+    mentionReason: 'Lying down is rest, even if you stay awake.',
+    reasons: [
+      "You don't have to be worn out to rest. Ten minutes does good on {aMood} day too.",
+      'You feel {mood}, and a short rest will help that last into the evening.',
+    ],
     lowMoodReasons: [
-      'Feeling {mood} is tiring in itself. This is rest with nothing to get right.',
-      "You don't have to earn rest, least of all on {aMood} day.",
+      'Feeling {mood} is tiring. Lying down is rest, even if you stay awake.',
+      "On {aMood} day, you don't need a reason to rest. Ten minutes, just as you are.",
     ],
   },
   {
@@ -20,11 +23,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['overload', 'sadness', 'calm'],
-    shortReason: 'Let the cup decide how long you rest on {aMood} day.',
-    reasons: ['Most drinks go cold beside a job. On {aMood} day, let this one be a rest.'],
+    mentionReason: 'One warm cup is a rest you can fit in.',
+    reasons: [
+      'Even on {aMood} day, drinks go cold half finished. Sit down and rest with this one.',
+      "You're feeling {mood}, so take your time over it. One cup makes a decent rest.",
+    ],
     lowMoodReasons: [
-      'Something warm to hold helps when you feel {mood}, and the rest comes with it.',
-      'On {aMood} day, the kettle is a good place to start. Rest until the cup is empty.',
+      'When you feel {mood}, something warm to hold makes it easier to rest.',
+      'On {aMood} day, one warm cup is a rest that asks very little.',
     ],
   },
   {
@@ -33,13 +39,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['screens', 'tiredness', 'meetings'],
-    shortReason: "It's a rest that fits anywhere in {aMood} day.",
+    mentionReason: "It's a small rest that fits in anywhere.",
     reasons: [
-      'Your eyes are on duty even when you feel {mood}. Two minutes is a real rest for them.',
+      'Your eyes work hard even when you feel {mood}. Two minutes is a real rest for them.',
+      'Even {aMood} day needs a pause, and this is a rest you can take anywhere.',
     ],
     lowMoodReasons: [
-      'When you feel {mood}, less coming in is a kind of rest.',
-      '{aMood} day is a lot to look at. Let your eyes rest from it.',
+      "When you feel {mood}, it's a rest just to have less coming in.",
+      '{aMood} day can be a lot to take in. Let your eyes rest for a moment.',
     ],
   },
   {
@@ -48,9 +55,10 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'gentle',
     topics: ['sleep', 'worry'],
-    shortReason: 'Dim light walks {aMood} day towards rest.',
+    mentionReason: 'Rest comes more easily in a dim room.',
     reasons: [
-      "You feel {mood} now, and tonight's rest starts with a lamp instead of the big light.",
+      'Give {aMood} day a soft ending. Rest comes more easily in a dim room.',
+      "You feel {mood} now, and a good night's rest will help tomorrow along too.",
     ],
     lowMoodReasons: [
       '{aMood} day can still have a soft evening. Rest comes easier in a dim room.',
@@ -63,11 +71,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'minimal',
     topics: ['sadness', 'loneliness', 'illness'],
-    shortReason: 'Feeling {mood} is reason enough for a warm rest.',
-    reasons: ["Comfort isn't only for bad times. {aMood} day can have a blanket and a rest too."],
+    mentionReason: 'Being warm is the simplest kind of rest.',
+    reasons: [
+      "Comfort isn't only for hard days. You can rest under a blanket on {aMood} one too.",
+      'You can feel {mood} and still want a blanket. It makes five minutes a real rest.',
+    ],
     lowMoodReasons: [
       'When things feel {mood}, rest can be as simple as being warm.',
-      '{aMood} day is allowed a blanket. Rest in it for as long as you like.',
+      '{aMood} day calls for a blanket. Rest there for as long as you like.',
     ],
   },
   {
@@ -76,11 +87,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'gentle',
     topics: ['screens', 'distraction', 'inbox'],
-    shortReason: 'Rest comes easier on {aMood} day with nothing lighting up.',
-    reasons: ['It will all be there after. Give {aMood} day a stretch of real rest.'],
+    mentionReason: "It's easier to rest with nothing lighting up.",
+    reasons: [
+      'It will all be there after. Even on {aMood} day, you rest better with nothing lighting up.',
+      'You feel {mood}, and a rest from your phone is an easy way to keep it so.',
+    ],
     lowMoodReasons: [
       'Scrolling is seldom rest when you feel {mood}. A little quiet might be.',
-      "You feel {mood}, so take a rest from the feed. You'll still hear it ring.",
+      "On {aMood} day, take a rest from the screen. You'll still hear it ring.",
     ],
   },
   {
@@ -89,11 +103,14 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'minimal',
     topics: ['loneliness', 'worry', 'music'],
-    shortReason: 'On {aMood} day, something familiar is a rest in itself.',
-    reasons: ['Knowing how it goes is what makes it rest. Let it play under {aMood} day.'],
+    mentionReason: 'Something familiar is a rest in itself.',
+    reasons: [
+      'An old favourite suits {aMood} day. Knowing how it goes is what makes it a rest.',
+      'You feel {mood}, so put on something you love. You can rest and just let it play.',
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so nothing new. An old favourite lets you rest in company.',
-      'New things take effort on {aMood} day. Rest in something you know by heart.',
+      'You feel {mood}, so nothing new. An old favourite is company while you rest.',
+      'New things take effort on {aMood} day. Rest with something you know by heart.',
     ],
   },
   {
@@ -102,8 +119,11 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 1,
     effort: 'gentle',
     topics: ['worry', 'irritation', 'soreness'],
-    shortReason: "It's a minute of rest that {aMood} day won't miss.",
-    reasons: ["You'll be at a tap anyway. While you feel {mood}, stay a bit and call it rest."],
+    mentionReason: 'A minute of warmth is a small rest.',
+    reasons: [
+      "You'll be at a tap anyway. Even on {aMood} day, a warm minute is a nice rest.",
+      'You feel {mood}, so enjoy something small. A minute of warmth is a rest too.',
+    ],
     lowMoodReasons: [
       "Warmth gets through even when you feel {mood}. It's the smallest rest there is.",
       'If sitting still is too much on {aMood} day, this can be your rest.',
@@ -116,11 +136,14 @@ export const REST_TASKS: LibraryTask[] = [
     effort: 'gentle',
     needsDaylight: true,
     topics: ['study', 'outdoors', 'distraction'],
-    shortReason: 'A far view is a rest in the middle of {aMood} day.',
-    reasons: ["Nothing out there needs you, so {aMood} mood can have five minutes' rest."],
+    mentionReason: 'A far view is a rest for your eyes and head.',
+    reasons: [
+      "Nothing out there needs you. It's an easy rest in the middle of {aMood} day.",
+      "It's easy to keep going when you feel {mood}. A window is a good excuse to rest.",
+    ],
     lowMoodReasons: [
       'You feel {mood}, so let the world do the moving while you rest.',
-      'Looking out is a way to rest that asks nothing of {aMood} mood.',
+      'On {aMood} day, looking out is a way to rest that asks nothing of you.',
     ],
   },
   {
@@ -128,11 +151,11 @@ export const REST_TASKS: LibraryTask[] = [
     pastTense: 'kept 15 minutes free',
     durationMinutes: 15,
     effort: 'moderate',
-    topics: ['overload', 'deadline', 'children'],
-    shortReason: 'Even {aMood} day fills up unless rest is booked in.',
+    topics: ['overload', 'meetings', 'deadline'],
+    mentionReason: "Rest is easier to take when it's booked in.",
     reasons: [
       "It's easy to say yes to everything when you feel {mood}. Put rest on the list first.",
-      'Treat rest as an appointment, and {aMood} start has a chance of lasting.',
+      'Even {aMood} day fills up unless you keep a bit of it for rest.',
     ],
   },
   {
@@ -141,10 +164,10 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['sleep', 'tiredness'],
-    shortReason: "Plan tonight's rest now, while you feel {mood}.",
+    mentionReason: "Tonight's rest is easier with a plan.",
     reasons: [
-      'Evenings run on without a cue. Let {aMood} day end in proper rest.',
-      "Tomorrow begins with tonight's rest, and {aMood} mood is the one to promise it in.",
+      'Even {aMood} day can run on too late. An alarm helps you get some proper rest.',
+      "Decide while you feel {mood}, and tonight's rest won't depend on willpower.",
     ],
   },
   {
@@ -152,11 +175,11 @@ export const REST_TASKS: LibraryTask[] = [
     pastTense: 'took a slow shower or wash',
     durationMinutes: 15,
     effort: 'moderate',
-    topics: ['soreness', 'exercise', 'irritation'],
-    shortReason: 'With no rush, it turns a bit of {aMood} day into rest.',
+    topics: ['soreness', 'irritation'],
+    mentionReason: 'Warm water and no rush make a proper rest.',
     reasons: [
-      "It's usually a step on the way to something. You feel {mood}, so let it be a rest.",
-      'Warm water and no clock make an easy rest, and go well with {aMood} mood.',
+      "It's usually something you hurry through. On {aMood} day, let it be a rest.",
+      'You feel {mood}, so take your time. Warm water and no rush make a proper rest.',
     ],
   },
   {
@@ -166,10 +189,10 @@ export const REST_TASKS: LibraryTask[] = [
     effort: 'moderate',
     needsDaylight: true,
     topics: ['outdoors', 'freeTime', 'calm'],
-    shortReason: 'Rest goes further in the open air on {aMood} day.',
+    mentionReason: 'Rest goes further in the open air.',
     reasons: [
-      'A step or a bench will do. Rest there and let {aMood} day go by on its own.',
-      "{aMood} mood needn't be put to use. Take it outside for a rest.",
+      'A step or a bench will do. Rest there and watch a bit of {aMood} day go by.',
+      "Feeling {mood} doesn't mean you have to be busy. Have a rest in the open air.",
     ],
   },
   {
@@ -178,10 +201,10 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['boredom', 'energy', 'freeTime'],
-    shortReason: 'Play is how rest looks when you feel {mood}.',
+    mentionReason: 'Having fun is a kind of rest too.',
     reasons: [
       'Not all of {aMood} day has to add up to something. Fun is rest too.',
-      'A puzzle, a ball, a daft game. {aMood} mood can rest without keeping still.',
+      "You're feeling {mood}, so try a puzzle or a daft game. Rest needn't mean keeping still.",
     ],
   },
   {
@@ -190,10 +213,10 @@ export const REST_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'moderate',
     topics: ['hope', 'energy', 'overload'],
-    shortReason: 'Rest is easiest to claim ahead, on {aMood} day.',
+    mentionReason: "It's easier to rest when the time is yours.",
     reasons: [
-      'You feel {mood}, which is when diaries fill. Save one evening for rest.',
-      'A blank evening is worth planning. Let {aMood} mood set some rest aside for later.',
+      "Diaries fill up when you're feeling {mood}. Save one evening for rest.",
+      'Claim it now, on {aMood} day, and the rest will be there when you need it.',
     ],
   },
 ];

@@ -7,11 +7,14 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['procrastination', 'deadline', 'overload', 'jobSearch'],
-    shortReason: 'One clear step is all that work needs on {aMood} day.',
-    reasons: ["Work is easier to begin when it's specific, even when you feel {mood}."],
+    mentionReason: 'One step is all the work needs for now.',
+    reasons: [
+      'Even on {aMood} day, work is easier to start when you know the first move.',
+      'While you feel {mood}, find the next step. The rest of the work can follow later.',
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so the whole of the work can stay out of view. One line will do.',
-      'Work blurs together when you feel {mood}. One named step is something to hold.',
+      "When you feel {mood}, the whole of the work is too much to look at. One step isn't.",
+      'On {aMood} day, knowing the next step is enough. The work itself can wait.',
     ],
   },
   {
@@ -20,13 +23,14 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'minimal',
     topics: ['distraction', 'screens'],
-    shortReason: 'Work looks smaller with less in view on {aMood} day.',
+    mentionReason: 'Work is easier with less in view.',
     reasons: [
-      'Each open tab is a bit of work asking for you. Keep {aMood} start for a few of them.',
+      "Even on {aMood} day, it's easier to work with fewer things in view.",
+      'You feel {mood}, and a clear screen will help you keep your head at work.',
     ],
     lowMoodReasons: [
-      "When you feel {mood}, work should look as small as it can. They'll all open again.",
-      '{aMood} day has less attention to go round. Let work ask for one thing at a time.',
+      'When you feel {mood}, every open tab looks like more work. Most of them can go.',
+      "On {aMood} day, it helps to see only the work that's in front of you.",
     ],
   },
   {
@@ -35,11 +39,14 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 2,
     effort: 'minimal',
     topics: ['overload', 'tiredness', 'illness'],
-    shortReason: 'Let the work fit {aMood} day, not the other way round.',
-    reasons: ['Even feeling {mood}, you only get so many hours. Some work is better done later.'],
+    mentionReason: 'Some of the work can wait for another day.',
+    reasons: [
+      'Even {aMood} day only has so many hours. Some work is better done later.',
+      "It's easy to take on too much work when you feel {mood}. Let one thing wait.",
+    ],
     lowMoodReasons: [
-      "{aMood} day holds less work, and that's all right. Later is a real answer.",
-      'You feel {mood}, so make the work match. Moving something is a way of dealing with it.',
+      "You'll get less work done on {aMood} day, and that's all right. Some of it can wait.",
+      'You feel {mood}, so ask less of yourself at work. Moving it is still dealing with it.',
     ],
   },
   {
@@ -48,10 +55,13 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['inbox', 'tiredness'],
-    shortReason: 'Two lines are a soft way into work when you feel {mood}.',
-    reasons: ['Easy work counts the same, and it gets {aMood} day moving.'],
+    mentionReason: 'One short reply is an easy way into work.',
+    reasons: [
+      'Easy work still counts, and it gets {aMood} day moving.',
+      'You feel {mood}, so ease into work with a quick one. Two lines will do.',
+    ],
     lowMoodReasons: [
-      'You feel {mood}, so begin work at the shallow end. The hard ones can wait.',
+      'You feel {mood}, so start with the easiest work there is. The hard ones can wait.',
       "One short reply is real work on {aMood} day, and then it's off your hands.",
     ],
   },
@@ -61,11 +71,14 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'gentle',
     topics: ['procrastination', 'study', 'worry', 'deadline'],
-    shortReason: 'On {aMood} day, looking at the work is a way to start.',
-    reasons: ["Work grows while it's out of sight. See its real size while you feel {mood}."],
+    mentionReason: 'Just looking at the work is a start.',
+    reasons: [
+      "Work grows while it's out of sight. See its real size while you feel {mood}.",
+      'On {aMood} day, just reading it is a fair start. Work often looks smaller up close.',
+    ],
     lowMoodReasons: [
       "There's no need to do the work while you feel {mood}. Reading it is the whole job.",
-      "Work can look like a wall when you feel {mood}. Up close, it's usually just a page.",
+      'Work looks bigger from a distance on {aMood} day. A look is all this asks.',
     ],
   },
   {
@@ -74,10 +87,13 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 1,
     effort: 'minimal',
     topics: ['tiredness', 'overload', 'sleep'],
-    shortReason: 'Work needs an edge, even when you feel {mood}.',
-    reasons: ["Work fills whatever it's given. Keep the far end of {aMood} day for yourself."],
+    mentionReason: 'Work is easier when you know it ends.',
+    reasons: [
+      "Work takes whatever time it's given. Keep the end of {aMood} day for yourself.",
+      "It's easy to work on and on when you feel {mood}. Decide now when you'll stop.",
+    ],
     lowMoodReasons: [
-      '{aMood} day is easier when you know how much of it work gets.',
+      '{aMood} day is easier when you know what time work ends.',
       "You feel {mood}, so work doesn't get the whole day. Choose the hour now.",
     ],
   },
@@ -87,11 +103,14 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 3,
     effort: 'gentle',
     topics: ['clutter', 'distraction'],
-    shortReason: "That's all the room work needs on {aMood} day.",
-    reasons: ['A clear patch makes work easier to sit down to, and goes well with {aMood} start.'],
+    mentionReason: 'A clear patch makes it easier to work.',
+    reasons: [
+      'Even on {aMood} day, work is easier to sit down to with a bit of clear space.',
+      'You feel {mood}, and a clear patch to work in will help you stay that way.',
+    ],
     lowMoodReasons: [
       'You feel {mood}, so the pile can stay. Just slide it over and work beside it.',
-      'On {aMood} day, a small clear patch is a kinder place to work from.',
+      'On {aMood} day, a small clear patch makes it a little easier to face work.',
     ],
   },
   {
@@ -100,8 +119,11 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 4,
     effort: 'gentle',
     topics: ['worry', 'deadline', 'study'],
-    shortReason: 'Work is lighter with a finish line, even on {aMood} day.',
-    reasons: ["Decide it while you feel {mood}, and you'll know when the work can stop."],
+    mentionReason: 'Work is lighter when you know where it ends.',
+    reasons: [
+      "Decide it while you feel {mood}, and you'll know when the work can stop.",
+      "Even on {aMood} day, work drags on if you haven't said what finished means.",
+    ],
     lowMoodReasons: [
       'Work can seem endless when you feel {mood}. Enough is often nearer than it looks.',
       '{aMood} day is no time for perfect work. Set the bar where you can reach it.',
@@ -112,12 +134,15 @@ export const WORK_TASKS: LibraryTask[] = [
     pastTense: 'jotted down your one point',
     durationMinutes: 3,
     effort: 'gentle',
-    topics: ['meetings', 'jobSearch', 'irritation'],
-    shortReason: 'One point is easy to take into work on {aMood} day.',
-    reasons: ['Most work talk comes down to one sentence. Find yours while you feel {mood}.'],
+    topics: ['meetings', 'jobSearch'],
+    mentionReason: 'At work, one clear point goes a long way.',
+    reasons: [
+      'Most talk at work comes down to one sentence. Find yours while you feel {mood}.',
+      "Even on {aMood} day, it's easier to speak up at work with your point written down.",
+    ],
     lowMoodReasons: [
       'Words can be slow when you feel {mood}. At work, a note will remember for you.',
-      'You feel {mood}, so let one written sentence do the speaking up at work.',
+      'On {aMood} day, one written sentence saves you searching for words at work.',
     ],
   },
   {
@@ -126,10 +151,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['deadline', 'meetings', 'study'],
-    shortReason: 'A start makes the work smaller, and fits {aMood} day.',
+    mentionReason: 'A rough start makes the work smaller.',
     reasons: [
-      'Rough notes beat a blank page, and {aMood} day needs no more from big work than that.',
-      'Catch the outline while you feel {mood}. The work will be easier to come back to.',
+      "Rough notes make big work smaller, and that's plenty for {aMood} day.",
+      'Get the outline down while you feel {mood}. The work will be easier to come back to.',
     ],
   },
   {
@@ -138,10 +163,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['energy', 'deadline', 'procrastination', 'study'],
-    shortReason: 'Meet the hard work while you feel {mood}, then stop.',
+    mentionReason: 'A short, quiet go gets the work moving.',
     reasons: [
-      'Beginning is the steep part of any work, and {aMood} mood will get you up it.',
-      'Give the best of {aMood} day to the work that counts. The timer lets you off after.',
+      "Starting is the hardest part of the work, and it's easier while you feel {mood}.",
+      'Give the best bit of {aMood} day to the work that counts. Then you can stop.',
     ],
   },
   {
@@ -150,10 +175,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 15,
     effort: 'moderate',
     topics: ['calm', 'distraction', 'energy'],
-    shortReason: 'Finished work takes up less of {aMood} day.',
+    mentionReason: 'Finished work stops tugging at you.',
     reasons: [
-      'Most of the work is behind you, and feeling {mood} is enough for the last bit.',
-      'Nearly done work keeps tugging at you. Use {aMood} start to let one piece go.',
+      'Most of the work is behind you. Do the last bit while you feel {mood}.',
+      "Nearly finished work keeps tugging at you. It's easier to finish on {aMood} day.",
     ],
   },
   {
@@ -162,10 +187,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['procrastination', 'decision', 'meetings'],
-    shortReason: 'Asking is easier when you feel {mood}, and it saves work.',
+    mentionReason: 'One question could save you a lot of work.',
     reasons: [
-      "Someone may already know. That's less work, and more of {aMood} day left over.",
-      'Guessing is slow work. Spend five minutes of {aMood} mood on asking instead.',
+      'Someone may already know. Ask while you feel {mood}, and save yourself the work.',
+      "Guessing is slow work, and it's easier to ask on {aMood} day.",
     ],
   },
   {
@@ -174,10 +199,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 10,
     effort: 'moderate',
     topics: ['inbox', 'boredom'],
-    shortReason: "It's light work for {aMood} day, and it stops at ten.",
+    mentionReason: "It's light work, and it stops at ten.",
     reasons: [
       "Most will need no reply by now. It's simple work to do while you feel {mood}.",
-      'Old messages make work look bigger than it is. {aMood} mood makes deleting easy.',
+      'Old messages make work look bigger than it is. They go quickly on {aMood} day.',
     ],
   },
   {
@@ -186,10 +211,10 @@ export const WORK_TASKS: LibraryTask[] = [
     durationMinutes: 5,
     effort: 'moderate',
     topics: ['hope', 'jobSearch', 'calm'],
-    shortReason: 'You see your own work more fairly when you feel {mood}.',
+    mentionReason: "It's easy to overlook your own good work.",
     reasons: [
       'Work rarely stops to tell you. {aMood} day is a chance to notice for yourself.',
-      'Catch it while you feel {mood}. It hints at where your work could go next.',
+      'You see your own work more fairly when you feel {mood}, so note it down now.',
     ],
   },
 ];

@@ -4,8 +4,8 @@ export const ACTIVITY_TOPICS = {
   deadline: {
     subjects: {
       'the deadline': 'deadlines?',
-      'the review': '(the|my|a|performance|annual) reviews?',
-      'the report': '(the|my|a|that) reports?',
+      'the review': '(the|my|a|performance|annual) reviews?|review (today|tomorrow|at|is|on)',
+      'the report': '(the|my|a|that) reports?|reports? (is |are )?(due|to)',
       'the presentation': 'presentations?',
       'the proposal': 'proposals?',
       'the project': '(big|work|client) projects?',
@@ -50,10 +50,12 @@ export const ACTIVITY_TOPICS = {
     },
   },
   food: {
+    subjectKind: 'pastime',
     feelings: ['hungry'],
     subjects: {
       cooking: 'cook(ing)?|meal prep|make dinner',
-      eating: '(havent|not) eaten|eat (properly|better)|skipp(ed|ing) (breakfast|lunch|meals)',
+      'a proper meal':
+        '(havent|not) eaten|eat (properly|better)|skipp(ed|ing) (breakfast|lunch|meals)',
     },
   },
   errands: {
@@ -64,7 +66,7 @@ export const ACTIVITY_TOPICS = {
   },
   money: {
     subjects: {
-      money: '(no )?money|finances|overdra(ft|wn)|debts?|(im|so) broke|skint|payday',
+      money: '(no )?money|finances|overdra(ft|wn)|debts?|(im|so) broke|skint',
       'the budget': '(my|our) budget|budgeting',
     },
   },
@@ -90,8 +92,12 @@ export const ACTIVITY_TOPICS = {
       subscriptions: 'subscriptions?',
     },
   },
-  saving: { subjects: { saving: 'savings|sav(e|ing) (up|for)' } },
+  saving: {
+    subjectKind: 'pastime',
+    subjects: { saving: 'savings|sav(e|ing) (up|for)' },
+  },
   family: {
+    subjectKind: 'person',
     subjects: {
       'your mum': 'mums?',
       'your mom': 'moms?',
@@ -105,14 +111,21 @@ export const ACTIVITY_TOPICS = {
     },
   },
   children: {
+    subjectKind: 'dependent',
     subjects: {
       'the kids': 'kids|children|school run',
       'your son': 'my sons?',
       'your daughter': 'my daughters?',
     },
   },
-  partner: { subjects: { 'your partner': 'my (partner|wife|husband|girlfriend|boyfriend)s?' } },
-  friends: { subjects: { friends: 'friends', 'a friend': 'friend' } },
+  partner: {
+    subjectKind: 'person',
+    subjects: { 'your partner': 'my (partner|wife|husband|girlfriend|boyfriend)s?' },
+  },
+  friends: {
+    subjectKind: 'person',
+    subjects: { friends: 'friends', 'a friend': 'friend' },
+  },
   conflict: {
     subjects: {
       'an argument':
@@ -121,6 +134,7 @@ export const ACTIVITY_TOPICS = {
     },
   },
   exercise: {
+    subjectKind: 'pastime',
     subjects: {
       exercise: 'exercis(e|ing)|workouts?|yoga|swim(ming)?',
       'the gym': 'gym',
@@ -128,6 +142,7 @@ export const ACTIVITY_TOPICS = {
     },
   },
   outdoors: {
+    subjectKind: 'pastime',
     subjects: {
       'a walk': '(a|long|my) walk',
       'getting out': '(get|go|getting|going) (outside|outdoors)|fresh air|cooped up',
@@ -140,26 +155,33 @@ export const ACTIVITY_TOPICS = {
     },
   },
   making: {
+    subjectKind: 'pastime',
     subjects: {
       'making things': '(make|making|create) something|knitting|sewing|crochet|pottery|crafts?',
       'your project': '(my|side) project',
     },
   },
-  writing: { subjects: { writing: '(my|some) writing|my (novel|story|blog)|poems?|poetry' } },
+  writing: {
+    subjectKind: 'pastime',
+    subjects: { writing: '(my|some) writing|my (novel|story|blog)|poems?|poetry' },
+  },
   drawing: {
+    subjectKind: 'pastime',
     subjects: {
       drawing: 'drawing(?! up)|sketch(ing|book)?',
       painting: 'watercolou?rs?|(my|some) painting',
     },
   },
   music: {
+    subjectKind: 'pastime',
     subjects: { music: 'music|singing|choir', 'the guitar': 'guitar', 'the piano': 'piano' },
   },
   freeTime: {
+    subjectKind: 'pastime',
     isPositive: true,
     subjects: {
-      'time off': '(day|time|week) off|on holiday|on vacation',
-      'free time': 'free (day|time|afternoon|evening)|no plans|nothing planned',
+      'a break': '(day|time|week) off|on holiday|on vacation',
+      'a slower pace': 'free (day|time|afternoon|evening)|no plans|nothing planned',
     },
   },
 } satisfies Record<string, TopicTerms>;

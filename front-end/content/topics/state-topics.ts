@@ -17,9 +17,10 @@ export const STATE_TOPICS = {
       'sluggish',
       'wiped out',
     ],
-    subjects: { tiredness: '(no|low|zero|little) energy|running on (empty|fumes)|fatigued?' },
+    states: { 'short on energy': '(no|low|zero|little) energy|running on (empty|fumes)|fatigued?' },
   },
   sleep: {
+    subjectKind: 'poorNight',
     subjects: {
       'poor sleep':
         'slept (so |really |very |pretty )?(badly|poorly|terribly|awfully)|(couldnt|cant|cannot|didnt|could not|did not) (really |get to |fall )?a?sleep(?! in)|(barely|hardly|havent|not) (really )?slept|not sleeping|(bad|poor|broken|no|little|not enough|not much) sleep|insomnia',
@@ -42,35 +43,34 @@ export const STATE_TOPICS = {
       'panicky',
       'jittery',
     ],
-    subjects: {
-      worry: 'worry(ing)?|worries|anxiety|overthinking|dread(ing)?',
-      stress: 'stress(ful|ing)?',
+    states: {
+      worried: 'worry(ing)?|worries|anxiety|overthinking|dread(ing)?',
+      stressed: 'stress(ful|ing)?',
     },
   },
   distraction: {
     feelings: ['scattered', 'distracted', 'foggy', 'unfocused', 'frazzled', 'restless'],
-    subjects: {
-      focus: '(cant|cannot|hard to|need to) (focus|concentrate)|all over the place|brain fog',
+    states: {
+      unfocused: '(cant|cannot|hard to|need to) (focus|concentrate)|all over the place|brain fog',
     },
   },
   overload: {
     feelings: ['busy', 'overwhelmed', 'swamped', 'rushed', 'overloaded', 'stretched thin'],
-    subjects: {
-      'a full plate':
-        '(too much|so much|lots|loads|a lot) (to do|going on|on my plate|on today)|(packed|full|hectic) (day|schedule|week)',
+    states: {
+      busy: '(too much|so much|lots|loads|a lot) (to do|going on|on my plate|on today)|(packed|full|hectic) (day|schedule|week)',
     },
   },
   loneliness: {
     feelings: ['lonely', 'isolated', 'left out', 'homesick'],
-    subjects: {
-      loneliness: 'loneliness|feel(ing)? (so |very )?alone|(no one|nobody) to talk to|no friends',
+    states: {
+      lonely: 'loneliness|feel(ing)? (so |very )?alone|(no one|nobody) to talk to|no friends',
     },
   },
   sadness: {
     feelings: ['sad', 'tearful', 'upset', 'miserable', 'gloomy', 'numb', 'fragile', 'unhappy'],
-    subjects: {
-      'feeling flat': '(feel|feeling|bit|pretty) flat',
-      'feeling down': '(feel|feeling|bit) down',
+    states: {
+      'a bit flat': '(feel|feeling|bit|pretty) flat',
+      'a bit down': '(feel|feeling|bit) down',
     },
   },
   irritation: {
@@ -78,22 +78,26 @@ export const STATE_TOPICS = {
   },
   procrastination: {
     feelings: ['unmotivated'],
-    subjects: {
-      'putting it off': 'procrastinat(e|ed|ing|ion)|putting (it |this |that |things )?off',
-      'feeling stuck': '(im|feel|feeling) stuck(?! in| at| with)|stuck on|cant (get started|start)',
+    states: {
+      'putting things off': 'procrastinat(e|ed|ing|ion)|putting (it |this |that |things )?off',
+      stuck: '(im|feel|feeling) stuck(?! in| at| with)|stuck on|cant (get started|start)',
     },
   },
   boredom: { feelings: ['bored', 'uninspired', 'in a rut'] },
   soreness: {
     feelings: ['sore', 'stiff', 'achy'],
+    subjectKind: 'ailment',
     subjects: {
-      aches: 'aches|aching|(back|neck|shoulder|knee)s? (pain|hurts?|ache)|backache',
+      'aches and pains': 'aches|aching|(back|neck|shoulder|knee)s? (pain|hurts?|ache)|backache',
     },
   },
   illness: {
     feelings: ['unwell', 'run down', 'under the weather', 'hungover'],
+    states: { unwell: '(feel|feeling|im|off) (ill|sick)(?! of| and tired)' },
+    subjectKind: 'ailment',
     subjects: {
-      'feeling ill': '(feel|feeling|im|off) (ill|sick)(?! of| and tired)|flu|fever',
+      flu: 'flu',
+      'a fever': 'fever',
       'a cold': '(have|got|with|caught) a cold(?! shower| drink)',
       'a headache': 'headaches?|migraines?',
     },
@@ -101,10 +105,9 @@ export const STATE_TOPICS = {
   energy: {
     isPositive: true,
     feelings: ['rested', 'refreshed', 'energised', 'energized', 'energetic', 'motivated'],
-    subjects: {
-      'sleeping well': 'slept (so |really |very )?(well|great)',
-      'having energy': '(full|lots|plenty) of energy',
-    },
+    states: { 'full of energy': '(full|lots|plenty) of energy' },
+    subjectKind: 'goodNight',
+    subjects: { 'sleeping well': 'slept (so |really |very )?(well|great)' },
   },
   hope: {
     isPositive: true,

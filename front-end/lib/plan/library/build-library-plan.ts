@@ -27,6 +27,7 @@ export function buildLibraryPlan(input: LibraryPlanInput): Plan {
     hour,
     areas: areasToday,
     mentions: isQuiet ? [] : findMentions(answerText),
+    planTopics: findMentions(planInput).map(({ topic }) => topic),
     isQuiet,
     recentDays,
   };

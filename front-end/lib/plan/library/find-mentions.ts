@@ -1,11 +1,20 @@
 import { BEREAVEMENT_TERMS, TOPIC_TERMS, type Topic } from '@/content/topics';
+import type { MentionKind } from '@/content/topics/topic-terms';
 import { normalizeSearchText } from '@/db/search-text';
 
 export interface Mention {
   topic: Topic;
-  kind: 'feeling' | 'subject';
+  kind: MentionKind;
   /** The words with which a reason refers to the mention. */
   label: string;
+  /** The normalized clause that contains the mention. */
+  clause: string;
+}
+
+interface Matcher {
+  term: Omit<Mention, 'clause'>;
+  pattern: RegExp;
+  isAdjective: boolean;
 }
 
 /** Phrases that start with a feeling and do not describe one. */
@@ -15,22 +24,33 @@ function compileWholeWords(source: string): RegExp {
   return new RegExp(`\\b(?:${source})\\b`);
 }
 
-function compileMatchers(topic: Topic): { mention: Mention; pattern: RegExp }[] {
-  const { feelings = [], subjects = {} } = TOPIC_TERMS[topic];
+function compileMatchers(topic: Topic): Matcher[] {
+  const { feelings = [], states = {}, subjects = {} } = TOPIC_TERMS[topic];
+  const { subjectKind = 'concern', isPositive } = TOPIC_TERMS[topic];
+  const feelingKind: MentionKind = isPositive ? 'positiveFeeling' : 'feeling';
+
+  function compilePhrases(sources: Record<string, string>, kind: MentionKind): Matcher[] {
+    return Object.entries(sources).map(([label, source]) => ({
+      term: { topic, kind, label },
+      pattern: compileWholeWords(source),
+      isAdjective: false,
+    }));
+  }
+
   return [
     ...feelings.map((label) => ({
-      mention: { topic, kind: 'feeling' as const, label },
+      term: { topic, kind: feelingKind, label },
       pattern: compileWholeWords(`(?!${FEELING_IDIOMS})${label}`),
+      isAdjective: true,
     })),
-    ...Object.entries(subjects).map(([label, source]) => ({
-      mention: { topic, kind: 'subject' as const, label },
-      pattern: compileWholeWords(source),
-    })),
+    ...compilePhrases(states, feelingKind),
+    ...compilePhrases(subjects, subjectKind),
   ];
 }
 
 const MATCHERS = (Object.keys(TOPIC_TERMS) as Topic[]).flatMap(compileMatchers);
 const RELATIONSHIP_TOPICS: Topic[] = ['family', 'friends', 'partner', 'children'];
+const PERSONAL_TOPICS: Topic[] = ['illness', 'soreness', 'sleep'];
 const BEREAVEMENT = compileWholeWords(BEREAVEMENT_TERMS);
 const CLAUSE_BOUNDARY =
   /[.,;:!?\n()–—]| - |\b(?:but|though|although|because|yet)\b|\b(?:and|so) (?=i\b|im\b)/;
@@ -44,6 +64,10 @@ const DESIRED_OR_PAST_PREFIX =
   /\b(?:wish|want|wanna|like to|hope to|hoping to|try|trying|need to|to (?:be|feel|stay|get|keep)|stay|if|was|were|felt|used to|will be|ill be)\b/;
 const THIRD_PERSON_PREFIX =
   /\b(?:hes?|shes?|they|theyre|everyones?|(?<!today |day |week |morning )(?:is|are|seems?|looks?|has been))\b/;
+const OTHER_PERSON_PREFIX =
+  /\b(?:has|he|she|they|kid|baby|son|daughter|mum|mom|dad|partner|wife|husband)s? (?:(?:is|was|have|got|a|the|off) )*$/;
+const COMPLETED_CLAUSE =
+  /\b(?:went (?:really )?(?:well|fine|ok|okay)|(?:is|are) (?:finally |all )?(?:done|over|finished|paid|sorted)$)|^(?:i )?(?:finally )?(?:finished|paid|submitted|handed in)\b/;
 const PAST_TIME = /\b(?:yesterday|last (?:night|week|month|year))\b/;
 
 function splitClauses(text: string): string[] {
@@ -62,14 +86,15 @@ function isCurrentFeeling(prefix: string, clause: string): boolean {
 }
 
 function findClauseMentions(clause: string): Mention[] {
-  return MATCHERS.filter(({ mention, pattern }) => {
+  return MATCHERS.filter(({ term, pattern, isAdjective }) => {
     const matchIndex = clause.search(pattern);
     if (matchIndex === -1) return false;
     const prefix = clause.slice(0, matchIndex);
-    return mention.kind === 'feeling'
-      ? isCurrentFeeling(prefix, clause)
-      : !NEGATED_SUBJECT_PREFIX.test(prefix);
-  }).map(({ mention }) => mention);
+    if (isAdjective) return isCurrentFeeling(prefix, clause);
+    if (term.kind === 'concern' && COMPLETED_CLAUSE.test(clause)) return false;
+    if (PERSONAL_TOPICS.includes(term.topic) && OTHER_PERSON_PREFIX.test(prefix)) return false;
+    return !NEGATED_SUBJECT_PREFIX.test(prefix);
+  }).map(({ term }) => ({ ...term, clause }));
 }
 
 /** Returns the first mention of each topic in `text`, in clause order. */

@@ -1,5 +1,6 @@
 import { TASKS_BY_AREA } from '@/content/tasks';
 import type { LibraryTask } from '@/content/tasks/library-task';
+import type { Topic } from '@/content/topics';
 import type { Area, DateString, Day, Mood } from '@/types/journal';
 
 import type { Mention } from './find-mentions';
@@ -12,6 +13,8 @@ export interface SelectionContext {
   hour: number;
   areas: Area[];
   mentions: Mention[];
+  /** The topics of `planInput`, which outrank those of `moodNote`. */
+  planTopics: Topic[];
   /** Restricts the selection to gentle tasks and prefers the minimal ones. */
   isQuiet: boolean;
   recentDays: Day[];
@@ -31,15 +34,20 @@ interface Candidate {
 
 const FIRST_DAYLIGHT_HOUR = 6;
 const LAST_DAYLIGHT_HOUR = 16;
+const LOW_ENERGY_TOPICS: Topic[] = ['illness', 'tiredness', 'sleep'];
 
 // The magnitudes set the priorities: spread over areas, then no repeat of the last two days,
-// then a topic match, then older repeats, effort and a seeded tiebreak.
+// then a topic of planInput, then a topic of moodNote, then older repeats, effort and a seeded
+// tiebreak. Only an action match can repeat a task of two days ago.
 const REPEATED_AREA_PENALTY = 1000;
 const RECENCY_PENALTIES = [400, 250, 70, 50, 40, 34, 30, 26, 22, 18, 15, 12, 10, 8];
-const MATCH_BONUS = { subject: 170, feeling: 130 };
-const TOPIC_RANK_PENALTY = 15;
+const MATCH_BONUS = { planInput: 190, moodNote: 95 };
+const SUBJECT_MATCH_BONUS = 25;
+const ACTION_MATCH_BONUS = 75;
+const TOPIC_RANK_PENALTY = 20;
 const RECENT_AREA_PENALTY = 8;
 const HIGH_MOOD_EFFORT_BONUS = 12;
+const LOW_ENERGY_EFFORT_PENALTY = 22;
 const QUIET_MINIMAL_EFFORT_BONUS = 500;
 const MAX_TIEBREAK_SCORE = 20;
 
@@ -49,9 +57,12 @@ function isEligible(task: LibraryTask, { mood, hour, isQuiet }: SelectionContext
   return (task.effort !== 'moderate' || !needsGentleTask) && (isDaylight || !task.needsDaylight);
 }
 
-function getEffortScore(task: LibraryTask, { mood, isQuiet }: SelectionContext): number {
+function getEffortScore(task: LibraryTask, { mood, isQuiet, mentions }: SelectionContext): number {
   if (isQuiet) return task.effort === 'minimal' ? QUIET_MINIMAL_EFFORT_BONUS : 0;
-  return getMoodLevel(mood) === 'high' && task.effort === 'moderate' ? HIGH_MOOD_EFFORT_BONUS : 0;
+  if (task.effort !== 'moderate') return 0;
+  if (mentions.some(({ topic }) => LOW_ENERGY_TOPICS.includes(topic)))
+    return -LOW_ENERGY_EFFORT_PENALTY;
+  return getMoodLevel(mood) === 'high' ? HIGH_MOOD_EFFORT_BONUS : 0;
 }
 
 /** Maps the text of each recent task to the penalty for its latest use. */
@@ -83,14 +94,21 @@ function listCandidates(context: SelectionContext): Candidate[] {
   });
 }
 
-function getMatchScore(task: LibraryTask, mention: Mention): number {
-  return MATCH_BONUS[mention.kind] - task.topics.indexOf(mention.topic) * TOPIC_RANK_PENALTY;
+function getMatchScore(task: LibraryTask, mention: Mention, planTopics: Topic[]): number {
+  const { topic, kind, clause } = mention;
+  const isFeeling = kind === 'feeling' || kind === 'positiveFeeling';
+  return (
+    MATCH_BONUS[planTopics.includes(topic) ? 'planInput' : 'moodNote'] +
+    (isFeeling ? 0 : SUBJECT_MATCH_BONUS) +
+    (task.actionPattern?.test(clause) ? ACTION_MATCH_BONUS : 0) -
+    task.topics.indexOf(topic) * TOPIC_RANK_PENALTY
+  );
 }
 
 /** Returns the best candidate to show beside `companions`, whose mentions are not repeated. */
 function findBestTask(
   candidates: Candidate[],
-  mentions: Mention[],
+  { mentions, planTopics }: SelectionContext,
   companions: SelectedTask[],
 ): SelectedTask {
   const unusedMentions = mentions.filter((mention) =>
@@ -99,10 +117,14 @@ function findBestTask(
   const scoredTasks = candidates.map(({ task, area, baseScore }) => {
     const matches = unusedMentions.filter(({ topic }) => task.topics.includes(topic));
     const mention =
-      matches.length > 0 ? findMaxItem(matches, (match) => getMatchScore(task, match)) : undefined;
+      matches.length > 0
+        ? findMaxItem(matches, (match) => getMatchScore(task, match, planTopics))
+        : undefined;
     const areaCount = companions.filter((companion) => companion.area === area).length;
     const score =
-      baseScore + (mention ? getMatchScore(task, mention) : 0) - areaCount * REPEATED_AREA_PENALTY;
+      baseScore +
+      (mention ? getMatchScore(task, mention, planTopics) : 0) -
+      areaCount * REPEATED_AREA_PENALTY;
     return { task, area, mention, score };
   });
   return findMaxItem(scoredTasks, ({ score }) => score);
@@ -116,7 +138,7 @@ export function selectTasks(context: SelectionContext): {
   let candidates = listCandidates(context);
 
   function takeTask(companions: SelectedTask[]): SelectedTask {
-    const selected = findBestTask(candidates, context.mentions, companions);
+    const selected = findBestTask(candidates, context, companions);
     candidates = candidates.filter(({ task }) => task !== selected.task);
     return selected;
   }

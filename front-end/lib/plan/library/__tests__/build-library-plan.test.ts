@@ -1,5 +1,6 @@
 import { DAY_LINES_BY_MOOD, DAY_LINES_BY_TOPIC, QUIET_DAY_LINES } from '@/content/day-lines';
-import { addDays } from '@/lib/day/dates';
+import { TASKS_BY_AREA } from '@/content/tasks';
+import { addDays, listDates } from '@/lib/day/dates';
 import { buildDay } from '@/test/setup/build-day';
 
 import { buildLibraryPlan } from '../build-library-plan';
@@ -36,10 +37,10 @@ describe('buildLibraryPlan', () => {
     expect(tasks[0].text).toMatch(/laundry|clothes/);
   });
 
-  it('ranks a subject above a feeling', () => {
+  it('ranks a topic of planInput above a topic of moodNote', () => {
     const { tasks } = buildPlan({ moodNote: 'Lonely', planInput: 'The review is looming.' });
 
-    expect(tasks[0].reason).toContain('the review');
+    expect(tasks[0].reason).toMatch(/the review/i);
   });
 
   it('names the topics of both answers, each once', () => {
@@ -47,6 +48,41 @@ describe('buildLibraryPlan', () => {
 
     const topics = tasks.flatMap(({ reason }) => reason.match(/poor sleep|your sister/) ?? []);
     expect(topics.sort()).toEqual(['poor sleep', 'your sister']);
+  });
+
+  it.each(listDates({ startDate: '2027-01-18', endDate: '2027-01-24' }))(
+    'plans both topics of planInput before those of moodNote on %s',
+    (date) => {
+      const { tasks } = buildPlan({
+        date,
+        moodNote: 'Slept badly. A bit wired, a bit flat.',
+        planInput: 'The review is looming, and I keep meaning to call my sister',
+      });
+
+      expect(Object.fromEntries(tasks.map((task) => [task.area, task]))).toMatchObject({
+        Work: { reason: expect.stringMatching(/the review/i) },
+        People: {
+          text: 'Call someone whose voice you like',
+          reason: expect.stringContaining('your sister'),
+        },
+      });
+    },
+  );
+
+  it.each([
+    ['Text my brother', 'Send someone one line, no reply needed'],
+    ['Dinner with my parents', 'Give someone ten minutes with your phone away'],
+  ])('matches the action in %j', (planInput, expectedText) => {
+    expect(buildPlan({ planInput }).tasks[0].text).toBe(expectedText);
+  });
+
+  it('prefers gentle tasks for an ill user at a high mood', () => {
+    const { tasks } = buildPlan({ mood: 4, moodNote: 'Got a cold', areasToday: ['Body'] });
+
+    const efforts = tasks.map(
+      ({ text }) => TASKS_BY_AREA.Body.find((task) => task.text === text).effort,
+    );
+    expect(efforts).not.toContain('moderate');
   });
 
   it('treats a negated answer like an empty one', () => {

@@ -24,6 +24,7 @@ describe('findMentions', () => {
     ['two deadlines and some e-mails', ['the deadline', 'email']],
     ['I keep meaning to call my sister', ['your sister']],
     ["haven't paid the rent", ['the rent']],
+    ['Report due', ['the report']],
     ['no money until Friday', ['money']],
     ['not tired, but anxious', ['anxious']],
     ['no breakfast and tired', ['tired']],
@@ -66,6 +67,20 @@ describe('findMentions', () => {
   ])('finds no topic in the similar wording %j', (text) => {
     expect(findLabels(text)).toEqual([]);
   });
+
+  it.each(['the baby has a fever', "she's got a cold", 'he slept badly'])(
+    "ignores another person's health in %j",
+    (text) => {
+      expect(findLabels(text)).toEqual([]);
+    },
+  );
+
+  it.each(['The review went well', 'the essay is finally done', 'Paid the rent'])(
+    'ignores the completed %j',
+    (text) => {
+      expect(findLabels(text)).toEqual([]);
+    },
+  );
 
   it('returns a topic once', () => {
     expect(findLabels('Tired. Exhausted, really.')).toEqual(['tired']);
