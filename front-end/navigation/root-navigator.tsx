@@ -54,7 +54,8 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <View aria-hidden={isSheetOpen} style={styles.screens}>
+        {/* Flattening this view would reparent the native screens each time a sheet opens. */}
+        <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {isOnboarded ? (
               <>
