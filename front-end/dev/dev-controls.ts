@@ -1,9 +1,11 @@
 import { create } from 'zustand';
 
 import { listDaysInRange } from '@/db/day-reads';
+import { deleteAllRows } from '@/db/erasure';
 import { addDays } from '@/lib/day/dates';
 import { getJournalTime } from '@/lib/day/journal-date';
 import type { SqlValue } from '@/types/database';
+import type { MorningAnswers } from '@/types/journal';
 
 import { buildDemoHistory } from './demo/build-demo-history';
 import { devServices } from './dev-services';
@@ -11,14 +13,16 @@ import { setClock } from './fakes/adjustable-clock';
 import { DEFAULT_FAKE_SETTINGS, type FakeSettings } from './fakes/fake-settings';
 import { fakeSettings } from './persisted-settings';
 import { seedJournal, type JournalSeed } from './seed-journal';
+import { measureLibraryPlan } from './timing-library-plan';
+import {
+  listStatementTimings,
+  replayStatements,
+  startStatementRecording,
+  type Interval,
+} from './timing-statements';
 
 /** The dev entry remounts the app when `launchCount` changes. */
 export const useLaunchStore = create(() => ({ launchCount: 0 }));
-
-const RESET_DATABASE = `
-  DELETE FROM days; DELETE FROM recaps; DELETE FROM profile; DELETE FROM device_settings;
-  DELETE FROM morning_draft; DELETE FROM evening_drafts;
-  REPLACE INTO sync_metadata (singleton) VALUES (1);`;
 
 const SIX_WEEKS_DAY_COUNT = 42;
 
@@ -54,7 +58,7 @@ export const devControls = {
 
   async resetApp() {
     fakeSettings.setState(DEFAULT_FAKE_SETTINGS);
-    await devServices.database.transact((connection) => connection.execAsync(RESET_DATABASE));
+    await devServices.database.transact(deleteAllRows);
     await devServices.tokenStore.deleteItem('sessionToken');
     await devServices.tokenStore.deleteItem('deviceId');
     devControls.relaunchApp();
@@ -68,6 +72,12 @@ export const devControls = {
   selectRows(source: string, parameters: SqlValue[] = []) {
     return devServices.database.read((connection) => connection.getAllAsync(source, parameters));
   },
+
+  startStatementRecording,
+  listStatementTimings,
+  replayStatements: (interval: Interval) =>
+    devServices.database.read(() => replayStatements(interval)),
+  measureLibraryPlan: (answers: MorningAnswers) => measureLibraryPlan(devServices, answers),
 };
 
 export type DevControls = typeof devControls;

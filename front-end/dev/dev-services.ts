@@ -23,6 +23,7 @@ import { createFakeReminders } from './fakes/fake-reminders';
 import { addDatabaseFaults, addNetworkFaults, addOfflineSwitch } from './fakes/simulated-faults';
 import { TypedTimePicker } from './fakes/typed-time-picker';
 import { fakeSettings } from './persisted-settings';
+import { addStatementTiming } from './timing-statements';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -36,6 +37,8 @@ const serverConnection = createServerConnection(process.env.EXPO_PUBLIC_API_URL 
 addNetworkFaults(serverConnection.httpClient, fakeSettings);
 
 const clock = createAdjustableClock(fakeSettings, systemClock.getTimeZone);
+
+const database = createDatabase(() => openSqliteConnection().then(addStatementTiming));
 
 const phoneServices = {
   tokenStore: secureTokenStore,
@@ -54,7 +57,7 @@ const browserServices = {
 export const devServices = {
   ...serverConnection,
   ...(isBrowser ? browserServices : phoneServices),
-  database: addDatabaseFaults(createDatabase(openSqliteConnection), fakeSettings),
+  database: addDatabaseFaults(database, fakeSettings),
   clock,
   idGenerator,
   networkMonitor: addOfflineSwitch(networkMonitor, fakeSettings),
