@@ -102,6 +102,18 @@ for (const device of ['regular', 'small'] as const) {
     await captureState(phone, 'account-expired');
   });
 
+  test(`a failed sign-out on a ${device} phone`, async ({ phone }) => {
+    await emulateDevice(phone, device);
+    await phone.launchApp({ demoDayCount: 3 });
+    await signIn(phone, createEmail());
+    await phone.press('Settings');
+    await phone.press('Sign out');
+    await phone.runControl('setFakeSettings', { databaseMode: 'writes_fail' });
+    await phone.press('Keep it on this phone');
+    await expect(phone.getText(/^That didn't save/)).toBeInViewport();
+    await captureState(phone, 'account-sign-out-failure');
+  });
+
   for (const [resource, rowLabel, confirmLabel] of [
     ['data', 'Delete all data', 'Delete everything'],
     ['account', 'Delete account', 'Delete my account'],

@@ -3,21 +3,21 @@ import { expect, test } from '../support/test';
 
 for (const device of ['regular', 'small'] as const) {
   test(`a day's health values on a ${device} phone`, async ({ phone }) => {
-    async function openYesterday() {
+    async function openDay() {
       await phone.press('Calendar');
-      await phone.press(/^Monday 18 January,/);
+      await phone.press(/^Saturday 16 January,/);
     }
 
     await emulateDevice(phone, device);
     await phone.launchApp({ demoDayCount: 3 });
-    await openYesterday();
+    await openDay();
     await captureState(phone, 'day-health-off');
 
     await phone.runControl('seedJournal', { profile: { healthEnabled: true } });
     await phone.press('Settings');
     await captureState(phone, 'settings-health-connect');
     await phone.press('Back');
-    await openYesterday();
+    await openDay();
     await captureState(phone, 'day-health-connect');
     await phone.press('Connect');
     await expect(phone.getText('Daylight')).toBeVisible();
@@ -26,7 +26,7 @@ for (const device of ['regular', 'small'] as const) {
     for (const healthMode of ['partial', 'denied', 'slow'] as const) {
       await phone.runControl('setFakeSettings', { healthMode });
       await phone.runControl('relaunchApp');
-      await openYesterday();
+      await openDay();
       await captureState(phone, `day-health-${healthMode === 'slow' ? 'loading' : healthMode}`);
     }
   });

@@ -2,6 +2,7 @@ import { buildClosedDay, buildDay } from '@/test/setup/build-day';
 import { TextLimits } from '@/constants/limits';
 
 import { buildLongText, captureState, emulateDevice, scrollToEnd } from '../support/capture-state';
+import { delayDatabase } from '../support/delay-database';
 import type { Phone } from '../support/phone';
 import { expect, test } from '../support/test';
 
@@ -67,6 +68,9 @@ test('day detail', async ({ phone }) => {
     device: { healthPermissionRequested: true },
   });
   await phone.press('Calendar');
+  await phone.press('Sunday 24 January');
+  await captureState(phone, 'day-future');
+  await phone.press('Back');
   await phone.press('Sunday 17 January');
   await captureState(phone, 'day-no-check-in');
   await phone.press(/^Next day/);
@@ -80,10 +84,14 @@ test('day detail', async ({ phone }) => {
 
   await phone.press('Back');
   await phone.press(/^Saturday 16 January/);
-  await scrollToEnd(phone);
   await captureState(phone, 'day-lapsed');
+  await scrollToEnd(phone);
+  await captureState(phone, 'day-lapsed-end');
   await phone.press(/^Previous day/);
   await captureState(phone, 'day-conflict-answer');
+  await phone.press('Dismiss');
+  await captureState(phone, 'day-conflict-dismissal');
+  await phone.press('Keep it');
   await phone.press('Delete this day');
   await captureState(phone, 'day-delete-confirmation');
   await phone.press('Keep it');
@@ -125,12 +133,20 @@ test('journal', async ({ phone }) => {
   await phone.launchApp({ demoDayCount: 90, days });
   await phone.press('Journal', 'tab');
   await captureState(phone, 'journal-list');
-  await scrollToEnd(phone);
-  await captureState(phone, 'journal-paging');
   await phone.typeText('Search your days', 'walk');
   await captureState(phone, 'journal-results');
   await phone.typeText('Search your days', 'zeppelin');
   await captureState(phone, 'journal-no-results');
+
+  await phone.press('Clear search');
+  await expect(phone.getText('One year ago today')).toBeVisible();
+  await delayDatabase(phone, 60_000);
+  // The list renders its rows in batches, so one scroll does not reach the end.
+  await expect(async () => {
+    await scrollToEnd(phone);
+    await expect(phone.page.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await captureState(phone, 'journal-paging');
 });
 
 test('history on a small phone with maximum-length text', async ({ phone }) => {

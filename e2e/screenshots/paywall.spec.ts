@@ -50,4 +50,6 @@ test('paywall restore from Settings', async ({ phone }) => {
   await phone.press(/^Free plan/);
   await phone.press('Restore');
   await captureState(phone, 'paywall-restored');
+  await expect(phone.getText('Premium is restored.')).not.toBeInViewport();
+  await captureState(phone, 'subscription-paid');
 });

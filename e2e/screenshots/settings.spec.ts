@@ -1,18 +1,9 @@
 import { exportBackup, FIXTURE_TEXT, pickBackup } from '../support/backup-file';
 import { captureState, emulateDevice, scrollToEnd } from '../support/capture-state';
+import { delayDatabase } from '../support/delay-database';
 import type { Phone } from '../support/phone';
 import { createEmail, signIn } from '../support/sign-in';
 import { expect, test } from '../support/test';
-
-/** Delays each message to the SQLite worker, so that a progress bar stays on screen. */
-async function delayDatabase({ page }: Phone, delayMs: number) {
-  await page.evaluate((timeout) => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (this: Worker, message: unknown) {
-      setTimeout(() => postMessage.call(this, message), timeout);
-    };
-  }, delayMs);
-}
 
 async function captureProgress(phone: Phone, name: string) {
   await expect(phone.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]/, {

@@ -3,12 +3,12 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Screen } from '@/components/base/screen';
 import { ScreenHeader } from '@/components/base/screen-header';
-import { TextButton } from '@/components/base/text-button';
 import { CalendarLegend } from '@/components/calendar/calendar-legend';
 import { MonthGrid } from '@/components/calendar/month-grid';
 import { MonthHeader } from '@/components/calendar/month-header';
 import { MonthPickerSheet } from '@/components/calendar/month-picker-sheet';
 import { MonthSwiper } from '@/components/calendar/month-swiper';
+import { ThisMonthButton } from '@/components/calendar/this-month-button';
 import { useMonthBounds, useMonthSummaries } from '@/hooks/queries/use-calendar';
 import { canShiftMonth } from '@/lib/calendar/month-bounds';
 import { addMonths, formatMonth } from '@/lib/day/dates';
@@ -31,12 +31,13 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   }
 
   function shiftMonth(monthOffset: number) {
-    if (canShiftMonth(monthStart, monthOffset, bounds))
+    if (canShiftMonth(monthStart, monthOffset, bounds)) {
       showMonth(addMonths(monthStart, monthOffset));
+    }
   }
 
   const thisMonthButton = monthStart !== bounds.lastMonth && (
-    <TextButton label="This month" onPress={() => showMonth(bounds.lastMonth)} />
+    <ThisMonthButton onPress={() => showMonth(bounds.lastMonth)} />
   );
 
   return (

@@ -61,7 +61,7 @@ function DayDetail({ navigation, route }: ScreenProps<'DayDetail'>) {
       {day && isConfirming && (
         <RemovalSheet
           title="Delete this day?"
-          description={`The answers, tasks and reflection of ${title} will be removed from your journal. This can't be undone.`}
+          description={`This removes ${title} from your journal, with its answers, tasks and reflection. It can't be undone.`}
           confirmLabel="Delete day"
           isBusy={deletion.isPending}
           onConfirm={confirmDeletion}

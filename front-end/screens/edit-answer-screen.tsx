@@ -13,7 +13,7 @@ import { QUESTIONS } from '@/content/labels';
 import { showToast } from '@/hooks/feedback';
 import { useDay } from '@/hooks/queries/use-day';
 import { useAnswerEditor, type EditedAnswer } from '@/hooks/use-answer-editor';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { formatDayTitle } from '@/lib/calendar/calendar-labels';
 import { useJournalDate } from '@/stores/time-store';
 import type { ScreenProps } from '@/types/navigation';
@@ -39,12 +39,12 @@ function shareText(message: string) {
 function AnswerEditor(answer: EditedAnswer) {
   const { control, text, exitGuard, isSaving, saveAnswer } = useAnswerEditor(answer);
   const title = formatDayTitle(answer.date, useJournalDate());
-  const isShortWindow = useIsShortWindow();
+  const isCompact = useIsCompactLayout();
   const isDayDeleted = answer.storedText === null;
   const contentStyle = useContentStyle();
 
-  // On a short phone, a footer above the keyboard would leave the field two lines.
-  const headerAction = isShortWindow && !isDayDeleted && (
+  // In a compact layout, a footer above the keyboard would leave the field two lines.
+  const headerAction = isCompact && !isDayDeleted && (
     <TextButton label="Save" isDisabled={isSaving} onPress={saveAnswer} />
   );
   const footer = isDayDeleted ? (
@@ -56,7 +56,7 @@ function AnswerEditor(answer: EditedAnswer) {
       onPress={() => shareText(text)}
     />
   ) : (
-    !isShortWindow && <Button label="Save" isBusy={isSaving} onPress={saveAnswer} />
+    !isCompact && <Button label="Save" isBusy={isSaving} onPress={saveAnswer} />
   );
 
   // The field fills the space above the keyboard and scrolls itself, which keeps the caret visible.
@@ -68,7 +68,7 @@ function AnswerEditor(answer: EditedAnswer) {
           <Notice message="This day was deleted on another device, so these words can't be saved here." />
         ) : (
           <AppText
-            variant={isShortWindow ? 'heading' : 'title'}
+            variant={isCompact ? 'heading' : 'title'}
             role="heading"
             maxFontSizeMultiplier={1.3}
           >

@@ -4,10 +4,10 @@ import { ChipGroup } from '@/components/base/chip';
 import { EmptyState } from '@/components/base/empty-state';
 import { Screen } from '@/components/base/screen';
 import { TabHeader } from '@/components/base/tab-header';
+import { CardNote, TitledCard } from '@/components/base/titled-card';
 import { AreaBars } from '@/components/charts/area-bars';
 import { HealthPatterns } from '@/components/patterns/health-patterns';
 import { MoodCard } from '@/components/patterns/mood-card';
-import { CardNote, PatternCard } from '@/components/patterns/pattern-card';
 import { PatternsIntroduction } from '@/components/patterns/patterns-introduction';
 import { RangePager } from '@/components/patterns/range-pager';
 import { usePatterns } from '@/hooks/queries/use-patterns';
@@ -66,14 +66,13 @@ export function PatternsScreen({ navigation }: TabScreenProps<'Patterns'>) {
         />
       ) : (
         <>
-          {' '}
-          <PatternCard title="Small things done">
+          <TitledCard title="Small things done">
             {patterns.areaCounts.length > 0 ? (
               <AreaBars counts={patterns.areaCounts} />
             ) : (
               <CardNote>Things you mark as done gather here, by area.</CardNote>
             )}
-          </PatternCard>
+          </TitledCard>
           <HealthPatterns patterns={patterns} />
         </>
       )}

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/base/app-text';
-import { Card } from '@/components/base/card';
-import { Icon, type IconName } from '@/components/base/icon';
-import { TextButton } from '@/components/base/text-button';
-import { Palette, Space } from '@/constants/theme';
+import { ActionRow } from '@/components/base/action-row';
+import { CardList } from '@/components/base/card';
+import { Palette } from '@/constants/theme';
 import { useBackupStatus } from '@/hooks/queries/use-backup-status';
 import { useSettings } from '@/hooks/queries/use-settings';
 import { useClockValue } from '@/hooks/use-clock-value';
@@ -15,59 +12,55 @@ import { useSyncStore } from '@/stores/sync-store';
 
 import { SignOutSheet } from './sign-out-sheet';
 
-interface StatusCardProps {
-  icon: IconName;
-  iconColor: string;
-  title: string;
-  caption: string;
-  actionLabel: string;
-  onAction(): void;
-}
-
 const SIGNED_OUT_CONTENT = {
   signed_out: {
     icon: 'smartphone',
     iconColor: Palette.link,
     title: 'Only on this phone',
-    caption: 'Not backed up',
+    status: 'Not backed up',
   },
   expired: {
     icon: 'cloud-off',
     iconColor: Palette.sun,
     title: 'Sign-in expired',
-    caption: 'Your days are kept',
+    status: 'Your days are kept',
   },
 } as const;
 
 export function AccountCard() {
   const navigation = useNavigation();
   const { sessionState } = useSettings().session;
-  if (sessionState === 'signed_in') return <SignedInCard />;
   return (
-    <StatusCard
-      {...SIGNED_OUT_CONTENT[sessionState]}
-      actionLabel="Sign in"
-      onAction={() => navigation.navigate('SignIn')}
-    />
+    <CardList>
+      {sessionState === 'signed_in' ? (
+        <SignedInRow />
+      ) : (
+        <ActionRow
+          {...SIGNED_OUT_CONTENT[sessionState]}
+          actionLabel="Sign in"
+          onAction={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </CardList>
   );
 }
 
-function SignedInCard() {
+function SignedInRow() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useBackupStatus();
   const isSyncing = useSyncStore((state) => state.isSyncing);
-  const caption = useClockValue((now) =>
+  const statusText = useClockValue((now) =>
     status ? describeBackupStatus(status, isSyncing, now) : 'Checking…',
   );
   const isWaiting = status !== undefined && !isBackedUp(status);
 
   return (
     <>
-      <StatusCard
+      <ActionRow
         icon={isWaiting ? 'upload-cloud' : 'cloud'}
         iconColor={isWaiting ? Palette.link : Palette.done}
         title="Signed in"
-        caption={caption}
+        status={statusText}
         actionLabel="Sign out"
         onAction={() => setIsSheetOpen(true)}
       />
@@ -75,24 +68,3 @@ function SignedInCard() {
     </>
   );
 }
-
-function StatusCard({ icon, iconColor, title, caption, actionLabel, onAction }: StatusCardProps) {
-  return (
-    <Card style={styles.card}>
-      <Icon name={icon} size={22} color={iconColor} />
-      <View accessible style={styles.texts}>
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption" color={Palette.muted}>
-          {caption}
-        </AppText>
-      </View>
-      <TextButton label={actionLabel} onPress={onAction} style={styles.action} />
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: Space.md, paddingVertical: Space.md },
-  texts: { flex: 1 },
-  action: { maxWidth: '35%' },
-});

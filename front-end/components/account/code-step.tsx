@@ -1,18 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base/button';
-import { Notice } from '@/components/base/notice';
-import { Screen } from '@/components/base/screen';
-import { ScreenHeader } from '@/components/base/screen-header';
-import { ScreenTitle } from '@/components/base/screen-title';
 import { TextButton } from '@/components/base/text-button';
-import { Space } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useClockValue } from '@/hooks/use-clock-value';
 import { CODE_LENGTH } from '@/lib/account/sign-in-input';
 
 import { CodeField } from './code-field';
+import { SignInForm } from './sign-in-form';
 
 const RESEND_COOLDOWN_SECONDS = 30;
 
@@ -44,31 +39,23 @@ export function CodeStep(props: CodeStepProps) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader onExit={onBack} />}
+    <SignInForm
+      title="Check your email"
+      description={`We sent six digits to ${email}. They work for 10 minutes.`}
+      field={<CodeField code={code} onChange={changeCode} />}
+      errorMessage={errorMessage}
+      onBack={onBack}
       footer={
         code.length === CODE_LENGTH && (
           <Button label="Continue" isBusy={isVerifying} onPress={() => onSubmit(code)} />
         )
       }
     >
-      <ScreenTitle
-        title="Check your email"
-        description={`We sent six digits to ${email}. They work for 10 minutes.`}
-      />
-      <View style={styles.field}>
-        <CodeField code={code} onChange={changeCode} />
-      </View>
-      {errorMessage !== null && <Notice message={errorMessage} />}
       <TextButton
         label={isSending ? 'Sending…' : `Send a new code${countdown}`}
         isDisabled={cooldownSeconds > 0 || isSending || isVerifying}
         onPress={onResend}
       />
-    </Screen>
+    </SignInForm>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { marginTop: Space.sm },
-});

@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
 import { FeatureRow } from '@/components/base/icon-tile';
-import { Notice } from '@/components/base/notice';
-import { Screen } from '@/components/base/screen';
-import { ScreenHeader } from '@/components/base/screen-header';
-import { ScreenTitle } from '@/components/base/screen-title';
 import { TextField } from '@/components/base/text-field';
 import { Palette, Space } from '@/constants/theme';
 import { INVALID_EMAIL_MESSAGE } from '@/lib/account/error-messages';
 import { parseEmail } from '@/lib/account/sign-in-input';
+
+import { SignInForm } from './sign-in-form';
 
 interface EmailStepProps {
   initialEmail: string;
@@ -24,7 +22,6 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initialEmail },
   });
-  const message = formState.errors.email?.message ?? errorMessage;
 
   const submitEmail = handleSubmit((values) => {
     const email = parseEmail(values.email);
@@ -32,15 +29,8 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
     else if (!isSending) onSubmit(email);
   });
 
-  return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={<Button label="Send code" isBusy={isSending} onPress={() => submitEmail()} />}
-    >
-      <ScreenTitle
-        title="What's your email?"
-        description="We'll send six digits to sign you in. There is no password."
-      />
+  const emailField = (
+    <View style={styles.field}>
       <AppText variant="eyebrow" color={Palette.muted} aria-hidden>
         Email
       </AppText>
@@ -64,12 +54,22 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
           />
         )}
       />
-      {message !== null && <Notice message={message} />}
+    </View>
+  );
+
+  return (
+    <SignInForm
+      title="What's your email?"
+      description={"We'll send six digits to sign you in.\nThere is no password."}
+      field={emailField}
+      errorMessage={formState.errors.email?.message ?? errorMessage}
+      footer={<Button label="Send code" isBusy={isSending} onPress={() => submitEmail()} />}
+    >
       <View style={styles.benefits}>
         <FeatureRow
           icon="cloud"
           title="Backed up"
-          description="Your days follow you to your next phone."
+          description="Your days follow you to a new phone."
         />
         <FeatureRow
           icon="eye-off"
@@ -77,10 +77,11 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
           description="Your address itself is never stored."
         />
       </View>
-    </Screen>
+    </SignInForm>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: Space.sm },
   benefits: { gap: Space.md, marginTop: Space.lg },
 });

@@ -32,6 +32,7 @@ export function JournalChoiceStep({ errorMessage, isSaving, onChoose }: JournalC
             label="Remove from this phone"
             variant="secondary"
             isDisabled={isSaving}
+            isDoubleTapGuarded
             onPress={() => onChoose('remove')}
           />
         </>
@@ -54,7 +55,7 @@ export function JournalChoiceStep({ errorMessage, isSaving, onChoose }: JournalC
           title="Remove them"
           description="This phone shows only this account's days. The other account keeps its backup."
         />
-      </View>{' '}
+      </View>
     </Screen>
   );
 }

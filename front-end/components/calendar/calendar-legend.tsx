@@ -1,14 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/base/app-text';
 import { Card } from '@/components/base/card';
 import { FeatureRow } from '@/components/base/icon-tile';
+import { MoodLegend } from '@/components/charts/mood-legend';
 import { AreaPills } from '@/components/day/area-pill';
-import { MoodFace } from '@/components/day/mood-face';
-import { Palette, Space } from '@/constants/theme';
-import { MOOD_LABELS } from '@/content/labels';
+import { Space } from '@/constants/theme';
 import type { DaySummary } from '@/db/day-summaries';
-import { AREAS, MOODS } from '@/types/journal';
+import { AREAS } from '@/types/journal';
 
 /** Explains the faces, and the dots of the areas that occur in `summaries`. */
 export function CalendarLegend({ summaries }: { summaries: DaySummary[] }) {
@@ -27,16 +25,7 @@ export function CalendarLegend({ summaries }: { summaries: DaySummary[] }) {
   const areas = AREAS.filter((area) => summaries.some((day) => day.areasToday.includes(area)));
   return (
     <Card style={styles.card}>
-      <View style={styles.moods}>
-        {MOODS.map((mood) => (
-          <View key={mood} style={styles.mood}>
-            <MoodFace mood={mood} size={22} />
-            <AppText variant="caption" color={Palette.secondary}>
-              {MOOD_LABELS[mood]}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <MoodLegend />
       <AreaPills areas={areas} />
     </Card>
   );
@@ -44,6 +33,4 @@ export function CalendarLegend({ summaries }: { summaries: DaySummary[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: Space.md },
-  moods: { flexDirection: 'row', flexWrap: 'wrap', gap: Space.sm },
-  mood: { flexGrow: 1, alignItems: 'center', gap: Space.xs },
 });

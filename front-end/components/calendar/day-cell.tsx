@@ -3,12 +3,13 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/base/app-text';
 import { Touchable } from '@/components/base/touchable';
-import { MoodFace } from '@/components/day/mood-face';
 import { AreaColors, Palette, Radii, Space } from '@/constants/theme';
 import type { DaySummary } from '@/db/day-summaries';
-import { formatCellLabel } from '@/lib/calendar/calendar-labels';
+import { describeDay } from '@/lib/calendar/calendar-labels';
 import { parseDate } from '@/lib/day/dates';
 import type { Area, DateString } from '@/types/journal';
+
+import { DayFace } from './day-face';
 
 interface DayCellProps {
   date: DateString;
@@ -25,7 +26,7 @@ const DOT_PITCH = 8;
 export function DayCell({ date, summary, isToday, onPress }: DayCellProps) {
   return (
     <Touchable
-      aria-label={formatCellLabel(date, summary)}
+      aria-label={describeDay(date, summary)}
       accessibilityHint={isToday ? 'Today' : undefined}
       onPress={onPress}
       style={[styles.cell, isToday && styles.today]}
@@ -36,7 +37,7 @@ export function DayCell({ date, summary, isToday, onPress }: DayCellProps) {
       >
         {parseDate(date).date()}
       </AppText>
-      {summary ? <MoodFace mood={summary.mood} size={FACE_SIZE} /> : <View style={styles.blank} />}
+      <DayFace mood={summary?.mood} size={FACE_SIZE} />
       <View style={styles.dots}>{summary && <AreaDots areas={summary.areasToday} />}</View>
     </Touchable>
   );
@@ -69,11 +70,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   today: { borderColor: Palette.link, backgroundColor: Palette.controlSelected },
-  blank: {
-    width: FACE_SIZE,
-    height: FACE_SIZE,
-    borderRadius: Radii.round,
-    backgroundColor: Palette.control,
-  },
   dots: { height: DOT_RADIUS * 2 },
 });

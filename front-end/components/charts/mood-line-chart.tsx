@@ -24,7 +24,9 @@ const MOOD_ROW_HEIGHT = 22;
 const PLOT_HEIGHT = MOOD_ROW_HEIGHT * MOODS.length;
 const PLOT_INSET = { left: FACE_SIZE + 14, right: 8 };
 const LABEL_WIDTH = 64;
-const DOT_RADIUS = { min: 2, max: 5 };
+const DOT_RADIUS = { min: 2.5, max: 5 };
+/** Outlines on smaller, denser dots would make the line look dashed. */
+const MIN_OUTLINED_DOT_RADIUS = 3.5;
 
 function getY(mood: number): number {
   return PLOT_HEIGHT - (mood - 0.5) * MOOD_ROW_HEIGHT;
@@ -85,7 +87,7 @@ export function MoodLineChart({ range, days, labels, trend }: MoodLineChartProps
                 r={dotRadius}
                 fill={MoodColors[mood]}
                 fillOpacity={trend ? 0.6 : 1}
-                stroke={trend ? 'none' : Palette.sheet}
+                stroke={dotRadius < MIN_OUTLINED_DOT_RADIUS ? 'none' : Palette.sheet}
                 strokeWidth={1.5}
               />
             ))}

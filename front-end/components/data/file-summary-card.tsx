@@ -5,7 +5,7 @@ import { Card } from '@/components/base/card';
 import type { IconName } from '@/components/base/icon';
 import { IconTile } from '@/components/base/icon-tile';
 import { ProgressBar } from '@/components/base/progress-bar';
-import { Palette, Space } from '@/constants/theme';
+import { Palette } from '@/constants/theme';
 
 interface FileSummaryCardProps {
   icon: IconName;
@@ -33,7 +33,7 @@ export function FileSummaryCard({ icon, title, detail, progress }: FileSummaryCa
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, marginVertical: Space.xs },
+  card: { gap: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1 },
 });

@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { AreaPills } from '@/components/day/area-pill';
+import { HeadlineText } from '@/components/day/headline-text';
 import { MoodFace } from '@/components/day/mood-face';
 import { Space } from '@/constants/theme';
 import { DAY_STATE_LABELS, MOOD_LABELS } from '@/content/labels';
 import type { Day } from '@/types/journal';
-
-const LONG_DAY_LINE_LENGTH = 70;
 
 export function DayOverview({ day }: { day: Day }) {
   return (
@@ -21,9 +20,7 @@ export function DayOverview({ day }: { day: Day }) {
           <AreaPills areas={day.areasToday} />
         </View>
       </View>
-      <AppText variant={day.dayLine.length > LONG_DAY_LINE_LENGTH ? 'heading' : 'title'}>
-        {day.dayLine}
-      </AppText>
+      <HeadlineText text={day.dayLine} />
     </>
   );
 }

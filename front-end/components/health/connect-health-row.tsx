@@ -1,5 +1,4 @@
-import { ListRow } from '@/components/base/list-row';
-import { TextButton } from '@/components/base/text-button';
+import { ActionRow } from '@/components/base/action-row';
 import { useDatabaseMutation } from '@/hooks/mutations/use-database-mutation';
 import { setHealthEnabled } from '@/lib/health/health-access';
 
@@ -9,17 +8,13 @@ import { HEALTH_APP_NAME } from './health-labels';
 export function ConnectHealthRow() {
   const { mutate: saveHealthEnabled, isPending } = useDatabaseMutation(setHealthEnabled);
   return (
-    <ListRow
+    <ActionRow
       icon="link"
-      label={HEALTH_APP_NAME}
-      description="Not connected on this phone yet"
-      accessory={
-        <TextButton
-          label="Connect"
-          isDisabled={isPending}
-          onPress={() => saveHealthEnabled(true)}
-        />
-      }
+      title={HEALTH_APP_NAME}
+      status="Not connected yet"
+      actionLabel="Connect"
+      isDisabled={isPending}
+      onAction={() => saveHealthEnabled(true)}
     />
   );
 }

@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { SwitchRow } from '@/components/base/list-row';
+import { Palette } from '@/constants/theme';
 import { useDatabaseMutation } from '@/hooks/mutations/use-database-mutation';
 import { useHealthAccess } from '@/hooks/queries/use-health';
 import { setHealthEnabled } from '@/lib/health/health-access';
@@ -20,7 +23,15 @@ export function HealthSwitchRow() {
           if (!isPending) saveHealthEnabled(isOn);
         }}
       />
-      {access === 'disconnected' && <ConnectHealthRow />}
+      {access === 'disconnected' && (
+        <View style={styles.connectRow}>
+          <ConnectHealthRow />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  connectRow: { borderTopWidth: 1, borderTopColor: Palette.hairline },
+});

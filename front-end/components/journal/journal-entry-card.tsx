@@ -8,7 +8,7 @@ import { Touchable } from '@/components/base/touchable';
 import { AreaPills } from '@/components/day/area-pill';
 import { MoodFace } from '@/components/day/mood-face';
 import { Palette, Space } from '@/constants/theme';
-import { formatCellLabel, formatDayOfMonth } from '@/lib/calendar/calendar-labels';
+import { describeDay, formatDayOfMonth } from '@/lib/calendar/calendar-labels';
 import type { JournalEntry } from '@/lib/journal/journal-entries';
 import { useJournalDate } from '@/stores/time-store';
 
@@ -25,7 +25,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({ entry }: { entr
 
   return (
     <Touchable
-      aria-label={`${formatCellLabel(date, entry)}. ${[dayLine, ...excerpts].join(' ')}`}
+      aria-label={`${describeDay(date, entry)}. ${[dayLine, ...excerpts].join(' ')}`}
       onPress={() => navigation.navigate('DayDetail', { date })}
     >
       <Card style={styles.card}>

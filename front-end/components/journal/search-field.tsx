@@ -18,7 +18,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        style={styles.field}
+        style={[styles.field, query !== '' && styles.clearableField]}
       />
       <View style={[styles.accessory, styles.searchIcon]}>
         <Icon name="search" size={18} color={Palette.muted} />
@@ -38,7 +38,8 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: Sizes.screenMargin, marginBottom: Space.md },
-  field: { paddingHorizontal: Sizes.touchTarget },
+  field: { paddingLeft: Sizes.touchTarget },
+  clearableField: { paddingRight: Sizes.touchTarget },
   accessory: {
     position: 'absolute',
     top: 0,

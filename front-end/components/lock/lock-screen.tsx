@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
-import { Glow } from '@/components/base/glow';
-import { IconTile } from '@/components/base/icon-tile';
+import { EmptyState } from '@/components/base/empty-state';
 import { Wordmark } from '@/components/base/logo';
 import { HeaderBar } from '@/components/base/screen-header';
-import { useDisplayVariant } from '@/components/base/screen-title';
 import { SkyScreen } from '@/components/sky/sky-screen';
 import { Palette, Sizes, Space } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -19,7 +17,6 @@ interface LockScreenProps {
 
 export function LockScreen({ isCancelled, onUnlock }: LockScreenProps) {
   const isShortWindow = useIsShortWindow();
-  const titleVariant = useDisplayVariant();
   return (
     <SkyScreen
       phase="night"
@@ -31,18 +28,11 @@ export function LockScreen({ isCancelled, onUnlock }: LockScreenProps) {
         </HeaderBar>
       }
       headline={
-        <View style={styles.headline}>
-          <View style={styles.emblem}>
-            <Glow color={Palette.sun} opacity={0.16} radius={120} />
-            <IconTile icon="lock" size={72} />
-          </View>
-          <AppText variant={titleVariant} role="heading" isCentered>
-            Morrow is locked
-          </AppText>
-          <AppText color={Palette.secondary} isCentered>
-            Your days are just as you left them.
-          </AppText>
-        </View>
+        <EmptyState
+          icon="lock"
+          title="Morrow is locked"
+          message="Your days are just as you left them."
+        />
       }
     >
       <View style={styles.actions}>
@@ -60,8 +50,6 @@ export function LockScreen({ isCancelled, onUnlock }: LockScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, justifyContent: 'center', gap: Space.sm, paddingTop: Space.xxl },
-  emblem: { alignItems: 'center', justifyContent: 'center', marginBottom: Space.lg },
   // The height is reserved, so that the horizon stays in position when the button appears.
   actions: { minHeight: Sizes.button * 2, justifyContent: 'flex-end', gap: Space.lg },
 });

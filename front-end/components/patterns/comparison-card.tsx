@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { Icon } from '@/components/base/icon';
+import { CardNote, TitledCard } from '@/components/base/titled-card';
 import { MoodFace } from '@/components/day/mood-face';
 import { SIGNAL_ICONS } from '@/components/health/health-labels';
 import { Palette, Space } from '@/constants/theme';
@@ -11,8 +12,6 @@ import { describeComparison } from '@/lib/patterns/describe-comparison';
 import type { ComparisonGroup, HealthComparison } from '@/lib/patterns/health-comparison';
 import { formatCount } from '@/lib/text/format-count';
 import type { HealthSignal } from '@/types/health';
-
-import { CardNote, PatternCard } from './pattern-card';
 
 interface GroupSummaryProps {
   group: ComparisonGroup;
@@ -30,7 +29,7 @@ const TITLES: Record<HealthSignal, string> = {
 export function ComparisonCard({ comparison }: { comparison: HealthComparison }) {
   const { signal, threshold, upper, lower } = comparison;
   return (
-    <PatternCard
+    <TitledCard
       title={TITLES[signal]}
       accessory={<Icon name={SIGNAL_ICONS[signal]} size={16} color={Palette.link} />}
     >
@@ -43,7 +42,7 @@ export function ComparisonCard({ comparison }: { comparison: HealthComparison })
         <GroupSummary group={lower} label={signal === 'steps' ? 'Fewer' : 'Less'} />
       </View>
       <CardNote>{describeComparison(comparison)}</CardNote>
-    </PatternCard>
+    </TitledCard>
   );
 }
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { PlaceholderBar } from '@/components/base/placeholder-bar';
+import { CardNote, TitledCard } from '@/components/base/titled-card';
 import { HEALTH_APP_NAME } from '@/components/health/health-labels';
 import { HealthSwitchRow } from '@/components/health/health-switch-row';
 import { Palette, Space } from '@/constants/theme';
@@ -15,7 +16,6 @@ import type { Patterns } from '@/lib/patterns/read-patterns';
 import { HEALTH_SIGNALS } from '@/types/health';
 
 import { ComparisonCard } from './comparison-card';
-import { CardNote, PatternCard } from './pattern-card';
 
 const TITLE = 'Health and mood';
 
@@ -24,7 +24,7 @@ export function HealthPatterns({ patterns }: { patterns: Patterns }) {
 
   if (access !== 'connected') {
     return (
-      <PatternCard title={TITLE}>
+      <TitledCard title={TITLE}>
         <CardNote>
           See your mornings beside sleep, steps, mindful minutes and daylight. Morrow only reads
           them, and they never leave this phone.
@@ -32,7 +32,7 @@ export function HealthPatterns({ patterns }: { patterns: Patterns }) {
         <View style={styles.switchRow}>
           <HealthSwitchRow />
         </View>
-      </PatternCard>
+      </TitledCard>
     );
   }
   if (patterns.days.length < MIN_GROUP_DAY_COUNT * 2) return <TooFewDaysCard />;
@@ -44,23 +44,23 @@ function HealthComparisons({ patterns: { range, days } }: { patterns: Patterns }
 
   if (!snapshots) {
     return (
-      <PatternCard title={TITLE}>
+      <TitledCard title={TITLE}>
         <View accessible role="progressbar" aria-label="Reading health data" style={styles.bars}>
           <PlaceholderBar width="100%" height={36} />
           <PlaceholderBar width="70%" />
         </View>
-      </PatternCard>
+      </TitledCard>
     );
   }
 
   if (snapshots.every((snapshot) => HEALTH_SIGNALS.every((signal) => snapshot[signal] === null))) {
     return (
-      <PatternCard title={TITLE}>
+      <TitledCard title={TITLE}>
         <CardNote>
           Nothing shared for these days. You choose what Morrow sees in {HEALTH_APP_NAME}, and it
           appears here beside your mornings.
         </CardNote>
-      </PatternCard>
+      </TitledCard>
     );
   }
 
@@ -81,12 +81,12 @@ function HealthComparisons({ patterns: { range, days } }: { patterns: Patterns }
 
 function TooFewDaysCard() {
   return (
-    <PatternCard title={TITLE}>
+    <TitledCard title={TITLE}>
       <CardNote>
         A comparison appears once there are {MIN_GROUP_DAY_COUNT} mornings on each side, such as
         after longer and shorter sleep. There is no hurry.
       </CardNote>
-    </PatternCard>
+    </TitledCard>
   );
 }
 

@@ -34,7 +34,9 @@ export function PatternsIntroduction({ onOpenToday }: { onOpenToday(): void }) {
       <FeatureRow icon="sunrise" title="Morning mood" description="Over weeks, months and years." />
       <FeatureRow icon="check-circle" title="Small things done" description="Gathered by area." />
       <FeatureRow icon="heart" title="Health and mood" description="Side by side, if you like." />
-      <Button label="Go to Today" onPress={onOpenToday} />
+      <View style={styles.action}>
+        <Button label="Go to Today" onPress={onOpenToday} />
+      </View>
     </View>
   );
 }
@@ -64,5 +66,6 @@ function Illustration() {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: Space.md },
   illustration: { alignSelf: 'center', marginBottom: Space.xl },
+  action: { marginTop: Space.sm },
   face: { position: 'absolute', margin: -FACE_SIZE / 2 },
 });

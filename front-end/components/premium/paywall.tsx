@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
@@ -13,23 +13,21 @@ import { SkyScreen } from '@/components/sky/sky-screen';
 import { Palette } from '@/constants/theme';
 import { OFFERS, type Offer } from '@/content/offers';
 import { usePaywallActions } from '@/hooks/mutations/use-paywall-actions';
-import { useIsShortWindow } from '@/hooks/use-is-short-window';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import type { PurchasePlan } from '@/types/billing';
 
 import { OfferOption } from './offer-option';
 
 const TITLE = 'See what works';
 const PLANS: PurchasePlan[] = ['yearly', 'monthly'];
-const LARGE_FONT_SCALE = 1.3;
 
 /** A full screen. Its parent replaces or closes it when the entitlement becomes premium. */
 export function Paywall() {
   const [selectedPlan, setSelectedPlan] = useState<PurchasePlan>('yearly');
   const { problemMessage, isPurchasing, isRestoring, startPurchase, startRestore } =
     usePaywallActions();
-  const isShortWindow = useIsShortWindow();
   // With little room, the prices must still be in view with the button.
-  const isCompact = useWindowDimensions().fontScale > LARGE_FONT_SCALE || isShortWindow;
+  const isCompact = useIsCompactLayout();
   const isBusy = isPurchasing || isRestoring;
   const offer = OFFERS[selectedPlan];
   const purchaseLabel = offer.trialDayCount === null ? 'Subscribe' : 'Start free trial';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
+import { TitledCard } from '@/components/base/titled-card';
 import { AreaBars } from '@/components/charts/area-bars';
 import { MoodFace } from '@/components/day/mood-face';
-import { PatternCard } from '@/components/patterns/pattern-card';
 import { applyOpacity, MoodColors, Palette, Space } from '@/constants/theme';
 import { MOOD_LABELS } from '@/content/labels';
 import { useAreaCounts } from '@/hooks/queries/use-recaps';
@@ -22,22 +22,22 @@ export function MonthSections({ summary, days }: PeriodContent) {
 
   return (
     <>
-      <PatternCard title="Mood">
+      <TitledCard title="Mood">
         <MonthMoodGrid monthStart={periodStart} days={days} />
-      </PatternCard>
+      </TitledCard>
       <RecapText summary={summary} />
-      <PatternCard title="Week by week">
+      <TitledCard title="Week by week">
         {summarizeWeeks(periodStart, days).map((week) => (
           <WeekRow key={week.range.startDate} week={week} />
         ))}
-      </PatternCard>
+      </TitledCard>
       {areaCounts && tasksDone > 0 && (
-        <PatternCard title="Things done, by area">
+        <TitledCard title="Small things done">
           <AreaBars counts={areaCounts} />
-        </PatternCard>
+        </TitledCard>
       )}
       {carryDays.length > 0 && (
-        <PatternCard title="Worth rereading">
+        <TitledCard title="Worth rereading">
           {carryDays.map(({ date, eveningCarry }) => (
             <View key={date} accessible style={styles.carryLine}>
               <AppText>{`“${eveningCarry}”`}</AppText>
@@ -46,7 +46,7 @@ export function MonthSections({ summary, days }: PeriodContent) {
               </AppText>
             </View>
           ))}
-        </PatternCard>
+        </TitledCard>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MoodFace } from '@/components/day/mood-face';
-import { MoodColors, Palette, Radii } from '@/constants/theme';
+import { DayFace } from '@/components/calendar/day-face';
+import { MoodColors, Palette } from '@/constants/theme';
 import type { PeriodSummary } from '@/db/period-summaries';
 import { listDates } from '@/lib/day/dates';
 import { describeMoods } from '@/lib/patterns/mood-statistics';
@@ -14,19 +14,17 @@ const MIN_BAR_HEIGHT = 4;
 export function MoodStrip({ summary }: { summary: PeriodSummary }) {
   const { kind, periodStart, periodEnd, moods } = summary;
   const moodsByDate = new Map(moods.map(({ date, mood }) => [date, mood]));
-  const DayMark = kind === 'week' ? DayFace : DayBar;
   return (
     <View role="img" aria-label={describeMoods(moods)} style={[styles.strip, styles[kind]]}>
-      {listDates({ startDate: periodStart, endDate: periodEnd }).map((date) => (
-        <DayMark key={date} mood={moodsByDate.get(date)} />
-      ))}
+      {listDates({ startDate: periodStart, endDate: periodEnd }).map((date) =>
+        kind === 'week' ? (
+          <DayFace key={date} mood={moodsByDate.get(date)} size={STRIP_HEIGHT} />
+        ) : (
+          <DayBar key={date} mood={moodsByDate.get(date)} />
+        ),
+      )}
     </View>
   );
-}
-
-/** A date without a check-in is a neutral disc. */
-export function DayFace({ mood }: { mood: Mood | undefined }) {
-  return mood ? <MoodFace mood={mood} size={STRIP_HEIGHT} /> : <View style={styles.blankFace} />;
 }
 
 function DayBar({ mood }: { mood: Mood | undefined }) {
@@ -41,12 +39,6 @@ const styles = StyleSheet.create({
   strip: { height: STRIP_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
   week: { maxWidth: 258, justifyContent: 'space-between' },
   month: { gap: 3 },
-  blankFace: {
-    width: STRIP_HEIGHT,
-    height: STRIP_HEIGHT,
-    borderRadius: Radii.round,
-    backgroundColor: Palette.control,
-  },
   bar: {
     flex: 1,
     height: MIN_BAR_HEIGHT,

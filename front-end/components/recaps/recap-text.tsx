@@ -1,6 +1,6 @@
 import { AppText } from '@/components/base/app-text';
+import { TitledCard } from '@/components/base/titled-card';
 import { QuoteCard } from '@/components/day/quote-card';
-import { PatternCard } from '@/components/patterns/pattern-card';
 import type { PeriodSummary } from '@/db/period-summaries';
 
 import { PendingRecap, WriteOnPhoneButton } from './pending-recap';
@@ -9,17 +9,17 @@ export function RecapText({ summary }: { summary: PeriodSummary }) {
   const { kind, recap } = summary;
   if (!recap) {
     return (
-      <PatternCard title="What worked">
+      <TitledCard title="What worked">
         <PendingRecap period={summary} />
         <WriteOnPhoneButton period={summary} />
-      </PatternCard>
+      </TitledCard>
     );
   }
   return (
     <>
-      <PatternCard title="What worked">
+      <TitledCard title="What worked">
         <AppText>{recap.worked}</AppText>
-      </PatternCard>
+      </TitledCard>
       <QuoteCard title={`For next ${kind}`} text={recap.suggestion} />
     </>
   );

@@ -1,5 +1,5 @@
+import { TitledCard } from '@/components/base/titled-card';
 import { MoodLineChart } from '@/components/charts/mood-line-chart';
-import { PatternCard } from '@/components/patterns/pattern-card';
 import { WEEKDAY_INITIALS } from '@/content/recap-labels';
 import type { PeriodSummary } from '@/db/period-summaries';
 import { addDays } from '@/lib/day/dates';
@@ -14,13 +14,13 @@ export function WeekSections({ summary }: { summary: PeriodSummary }) {
   }));
   return (
     <>
-      <PatternCard title="Mood">
+      <TitledCard title="Mood">
         <MoodLineChart
           range={{ startDate: periodStart, endDate: periodEnd }}
           days={moods}
           labels={labels}
         />
-      </PatternCard>
+      </TitledCard>
       <RecapText summary={summary} />
     </>
   );

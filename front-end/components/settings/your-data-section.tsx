@@ -1,11 +1,13 @@
-import { DeleteAccountRow } from '@/components/account/delete-account-row';
-import { DeleteDataRow } from '@/components/account/delete-data-row';
+import { DeleteAccountSheet } from '@/components/account/delete-account-sheet';
+import { DeleteDataSheet } from '@/components/account/delete-data-sheet';
 import { CardList } from '@/components/base/card';
 import { Section } from '@/components/base/section';
-import { ExportRow } from '@/components/data/export-row';
+import { ExportSheet } from '@/components/data/export-sheet';
 import { ImportRow } from '@/components/data/import-row';
 import { AppLockRow } from '@/components/lock/app-lock-row';
 import { useSettings } from '@/hooks/queries/use-settings';
+
+import { SheetRow } from './sheet-row';
 
 export function YourDataSection() {
   const { sessionState } = useSettings().session;
@@ -13,10 +15,12 @@ export function YourDataSection() {
     <Section title="Your data">
       <CardList>
         <AppLockRow />
-        <ExportRow />
+        <SheetRow icon="share" label="Export JSON" sheet={ExportSheet} />
         <ImportRow />
-        <DeleteDataRow />
-        {sessionState === 'signed_in' && <DeleteAccountRow />}
+        <SheetRow icon="trash-2" label="Delete all data" sheet={DeleteDataSheet} />
+        {sessionState === 'signed_in' && (
+          <SheetRow icon="user-x" label="Delete account" sheet={DeleteAccountSheet} />
+        )}
       </CardList>
     </Section>
   );

@@ -22,7 +22,7 @@ export function formatDayOfMonth(date: DateString, journalDate: DateString): str
 }
 
 /** Examples: `Tuesday 19 January, Okay, Body, Work`, and `Monday 18 January` with no check-in. */
-export function formatCellLabel(date: DateString, summary: DaySummary | undefined): string {
+export function describeDay(date: DateString, summary: DaySummary | undefined): string {
   const details = summary ? [MOOD_LABELS[summary.mood], ...summary.areasToday] : [];
   return [formatLongDate(date), ...details].join(', ');
 }

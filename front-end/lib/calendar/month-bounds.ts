@@ -7,7 +7,7 @@ export interface MonthBounds {
   lastMonth: DateString;
 }
 
-export interface CalendarYear {
+interface CalendarYear {
   year: number;
   monthStarts: DateString[];
 }

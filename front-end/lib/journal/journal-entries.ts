@@ -17,7 +17,7 @@ export interface JournalEntry extends DaySummary {
   terms: string[];
 }
 
-export const JOURNAL_PAGE_SIZE = 20;
+const JOURNAL_PAGE_SIZE = 20;
 /** Later than any date, so that a day ahead of the clock is listed too. */
 export const FIRST_PAGE_CURSOR: DateString = '9999-12-31';
 

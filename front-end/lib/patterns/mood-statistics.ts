@@ -16,9 +16,8 @@ export function roundMood(meanMood: number): Mood {
   return MOODS.find((mood) => meanMood < mood + 0.5) ?? 5;
 }
 
-/** Returns an entry for each of the five moods, in ascending order. */
-export function countMoods(days: DayMood[]): { mood: Mood; dayCount: number }[] {
-  return MOODS.map((mood) => ({ mood, dayCount: days.filter((day) => day.mood === mood).length }));
+export function countMoodDays(days: DayMood[], mood: Mood): number {
+  return days.filter((day) => day.mood === mood).length;
 }
 
 /** Returns the text alternative of a mood chart: each day of a week, or else a count by mood. */
@@ -27,7 +26,7 @@ export function describeMoods(days: DayMood[]): string {
   if (days.length <= MAX_LISTED_DAY_COUNT) {
     return days.map(({ date, mood }) => `${formatLongDate(date)}: ${MOOD_LABELS[mood]}`).join(', ');
   }
-  return countMoods(days)
+  return MOODS.map((mood) => ({ mood, dayCount: countMoodDays(days, mood) }))
     .filter(({ dayCount }) => dayCount > 0)
     .map(({ mood, dayCount }) => `${MOOD_LABELS[mood]} on ${formatCount(dayCount, 'day')}`)
     .join(', ');

@@ -1,23 +1,15 @@
-import {
-  addDays,
-  addMonths,
-  formatDateRange,
-  getDayDifference,
-  getMonthRange,
-  listDates,
-  parseDate,
-} from '@/lib/day/dates';
+import { DAYS_PER_WEEK } from '@/lib/calendar/month-grid';
+import { addDays, addMonths, getDayDifference, getMonthRange, listDates } from '@/lib/day/dates';
 import type { DateRange, DateString } from '@/types/journal';
 
 export type RangeKind = 'weeks' | 'months' | 'year';
 
-const WEEK_DAY_COUNT = 7;
-const LONG_RANGE_DAY_COUNT = 8 * WEEK_DAY_COUNT;
+const LONG_RANGE_DAY_COUNT = 8 * DAYS_PER_WEEK;
 
 /** Returns the range that ends on `endDate`. A year starts on the first day of a month. */
 function getPatternRange(kind: RangeKind, endDate: DateString): DateRange {
   const startDates: Record<RangeKind, DateString> = {
-    weeks: addDays(endDate, 1 - 4 * WEEK_DAY_COUNT),
+    weeks: addDays(endDate, 1 - 4 * DAYS_PER_WEEK),
     months: addDays(addMonths(endDate, -3), 1),
     year: getMonthRange(addMonths(endDate, -11)).startDate,
   };
@@ -44,36 +36,11 @@ export function listMonthStarts(range: DateRange): DateString[] {
 /** Omits the dates before the journal's first check-in, and keeps at least a week. */
 export function getChartRange(range: DateRange, firstDate: DateString | null): DateRange {
   if (firstDate === null || firstDate <= range.startDate || firstDate > range.endDate) return range;
-  const firstWeekEnd = addDays(firstDate, WEEK_DAY_COUNT - 1);
+  const firstWeekEnd = addDays(firstDate, DAYS_PER_WEEK - 1);
   const endDate = firstWeekEnd > range.endDate ? firstWeekEnd : range.endDate;
   return { startDate: firstDate, endDate };
 }
 
 export function isLongRange(range: DateRange): boolean {
   return getDayDifference(range.endDate, range.startDate) >= LONG_RANGE_DAY_COUNT;
-}
-
-/** Labels each month of a long range, each date of a week, and otherwise each seventh date. */
-export function listAxisLabels(range: DateRange): { date: DateString; text: string }[] {
-  if (isLongRange(range)) {
-    return listMonthStarts(range).map((date) => ({ date, text: parseDate(date).format('MMM') }));
-  }
-  const dates = listDates(range);
-  const interval = dates.length <= WEEK_DAY_COUNT ? 1 : WEEK_DAY_COUNT;
-  return dates
-    .filter((date) => getDayDifference(range.endDate, date) % interval === 0)
-    .map((date) => ({ date, text: parseDate(date).format('D') }));
-}
-
-/** Examples: `23 December – 19 January`, `25 Nov – 22 Dec 2026`, `Feb 2026 – Jan 2027`. */
-export function formatRangeTitle(
-  kind: RangeKind,
-  range: DateRange,
-  journalDate: DateString,
-): string {
-  const start = parseDate(range.startDate);
-  const end = parseDate(range.endDate);
-  if (kind === 'year') return `${start.format('MMM YYYY')} – ${end.format('MMM YYYY')}`;
-  if (end.isSame(parseDate(journalDate), 'year')) return formatDateRange(range);
-  return `${start.format('D MMM')} – ${end.format('D MMM YYYY')}`;
 }

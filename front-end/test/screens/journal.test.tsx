@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildClosedDay } from '@/test/setup/build-day';
 import { launchApp, press, typeText } from '@/test/setup/launch-app';
@@ -41,6 +42,15 @@ it('lists only the days that match a search', async () => {
 
   await screen.findByText('Found in 1 day');
   expect(screen.queryByText('Saw a heron.')).toBeNull();
+});
+
+it('announces the number of matching days to a screen reader', async () => {
+  await openJournal();
+
+  await typeText('Search your days', 'cafe');
+
+  await screen.findByText('Found in 1 day');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Found in 1 day');
 });
 
 it('marks the match as it was written', async () => {

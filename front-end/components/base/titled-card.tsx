@@ -1,22 +1,25 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/base/app-text';
-import { Card } from '@/components/base/card';
-import { Eyebrow } from '@/components/base/section';
-import { Palette } from '@/constants/theme';
+import { Palette, Space } from '@/constants/theme';
 
-interface PatternCardProps extends PropsWithChildren {
+import { AppText } from './app-text';
+import { Card } from './card';
+import { Eyebrow } from './section';
+
+interface TitledCardProps extends PropsWithChildren {
   title: string;
+  titleColor?: string;
+  /** Shown at the end of the title's row. */
   accessory?: ReactNode;
 }
 
-export function PatternCard({ title, accessory, children }: PatternCardProps) {
+export function TitledCard({ title, titleColor, accessory, children }: TitledCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.title}>
-          <Eyebrow>{title}</Eyebrow>
+          <Eyebrow color={titleColor}>{title}</Eyebrow>
         </View>
         {accessory}
       </View>
@@ -35,6 +38,6 @@ export function CardNote({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: Space.sm },
   title: { flex: 1 },
 });

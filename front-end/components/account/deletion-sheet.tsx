@@ -1,10 +1,6 @@
-import { useState } from 'react';
-
 import { hasErrorCode } from '@/api/api-error';
 import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
-import type { IconName } from '@/components/base/icon';
-import { ListRow } from '@/components/base/list-row';
 import { Notice } from '@/components/base/notice';
 import { Sheet } from '@/components/base/sheet';
 import { TextButton } from '@/components/base/text-button';
@@ -15,28 +11,17 @@ import { useExportJournal } from '@/hooks/mutations/use-export-journal';
 import { describeDeletionError } from '@/lib/account/error-messages';
 import type { Services } from '@/types/services';
 
-interface DeletionRowProps {
-  icon: IconName;
-  label: string;
+interface DeletionSheetProps {
   title: string;
   description: string;
   confirmLabel: string;
   successMessage: string;
   runDeletion(services: Services): Promise<void>;
+  onClose(): void;
 }
 
-/** A Settings row that opens the confirmation, progress and failure sheet of a deletion. */
-export function DeletionRow(props: DeletionRowProps) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <ListRow icon={props.icon} label={props.label} onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <DeletionSheet {...props} onClose={() => setIsSheetOpen(false)} />}
-    </>
-  );
-}
-
-function DeletionSheet(props: DeletionRowProps & { onClose(): void }) {
+/** The confirmation, progress and failure of a deletion, with an offer to export first. */
+export function DeletionSheet(props: DeletionSheetProps) {
   const { title, description, confirmLabel, successMessage, runDeletion, onClose } = props;
   const { exportJournal, isExporting } = useExportJournal();
   const deletion = useDatabaseMutation(runDeletion, {
@@ -61,7 +46,7 @@ function DeletionSheet(props: DeletionRowProps & { onClose(): void }) {
         variant="secondary"
         isBusy={isExporting}
         isDisabled={deletion.isPending}
-        onPress={() => exportJournal()}
+        onPress={exportJournal}
       />
       <Button
         label={deletion.isPending ? 'Deleting…' : confirmLabel}
