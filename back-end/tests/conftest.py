@@ -39,13 +39,13 @@ def start_server(settings):
     """Starts another worker on the test database: a production app when given a mailer."""
     servers = []
 
-    def start(mailer=None, **overrides):
+    def start_worker(mailer=None, **overrides):
         new_settings = DevSettings(**settings.model_dump() | overrides)
         app = create_app(new_settings, mailer) if mailer else create_dev_app(new_settings)
         servers.append(ApiServer(app))
         return servers[-1]
 
-    yield start
+    yield start_worker
     for api_server in servers:
         api_server.stop()
 

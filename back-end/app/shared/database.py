@@ -32,7 +32,7 @@ def is_connection_error(error: Exception) -> bool:
 
 
 class Database:
-    """Lends pooled connections for the length of a block, never for a whole request."""
+    """Checks out a pooled connection for one block, never for a whole request."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self._url = settings.database_url
