@@ -33,6 +33,7 @@ export interface ExportFile {
 
 // These schemas are at least as strict as the server's, so that every imported record can sync.
 
+/** The app can exceed it before a sync, so a longer list is truncated as on the server. */
 const MAX_CONFLICT_ANSWER_COUNT = 200;
 
 function hasSupportedYear(value: string): boolean {
@@ -100,7 +101,9 @@ export const daySchema = z.object({
   eveningCarry: createBoundedText(TextLimits.eveningCarry),
   reflection: createBoundedText(TextLimits.reflection),
   safetyFlag: z.boolean(),
-  conflictAnswers: z.array(conflictAnswerSchema).check(z.maxLength(MAX_CONFLICT_ANSWER_COUNT)),
+  conflictAnswers: z
+    .array(conflictAnswerSchema)
+    .check(z.overwrite((answers) => answers.slice(-MAX_CONFLICT_ANSWER_COUNT))),
   updatedAt: timestampSchema,
   tasks: z.array(taskSchema).check(
     z.length(3),

@@ -1,12 +1,12 @@
 """Conflict resolution. It is pure, and it runs only on the server."""
 
 from app.modules.sync.records import (
-    MAX_CONFLICT_ANSWER_COUNT,
     AnswerField,
     ConflictAnswer,
     Day,
     RecordT,
     Task,
+    truncate_conflict_answers,
 )
 
 
@@ -74,7 +74,7 @@ def collect_conflict_answers(merged: Day, winner: Day, loser: Day) -> list[Confl
         for field, text in get_answers(day).items()
         if not merged_answers[field].startswith(text)
     ]
-    unique_answers = list(dict.fromkeys(earlier_answers + replaced_answers))
-    # A longer list would make the day invalid, and no device could push it again.
-    latest_answers = unique_answers[-MAX_CONFLICT_ANSWER_COUNT:]
-    return [ConflictAnswer(field=field, text=text) for field, text in latest_answers]
+    unique_answers = dict.fromkeys(earlier_answers + replaced_answers)
+    return truncate_conflict_answers(
+        [ConflictAnswer(field=field, text=text) for field, text in unique_answers]
+    )

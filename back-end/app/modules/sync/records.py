@@ -3,7 +3,7 @@
 from typing import Annotated, Literal, TypeVar
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import AfterValidator, Field, field_validator
 
 from app.shared import journal
 from app.shared.schemas import ApiModel, CalendarDate, Revision, Sanitized, Timestamp
@@ -33,6 +33,11 @@ class Task(SwapOption):
 class ConflictAnswer(ApiModel):
     field: AnswerField
     text: journal.LongAnswer
+
+
+def truncate_conflict_answers(answers: list[ConflictAnswer]) -> list[ConflictAnswer]:
+    """Keeps the latest. A device appends answers too, so rejecting a longer list would block it."""
+    return answers[-MAX_CONFLICT_ANSWER_COUNT:]
 
 
 class Record(ApiModel):
@@ -91,7 +96,7 @@ class Day(DayKey):
     evening_carry: journal.ShortAnswer
     reflection: journal.Reflection
     safety_flag: bool
-    conflict_answers: list[ConflictAnswer] = Field(max_length=MAX_CONFLICT_ANSWER_COUNT)
+    conflict_answers: Annotated[list[ConflictAnswer], AfterValidator(truncate_conflict_answers)]
     tasks: list[Task] = Field(min_length=3, max_length=3)
 
     @field_validator("tasks")

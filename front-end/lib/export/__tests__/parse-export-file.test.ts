@@ -111,6 +111,19 @@ it('removes characters that the database cannot store', () => {
   expect(parseExportFile(text).days[0].moodNote).toBe('abc');
 });
 
+it('keeps the latest 200 conflict answers of a day', () => {
+  const answers = Array.from({ length: 201 }, (_, index) => ({
+    field: 'moodNote',
+    text: `Answer ${index}.`,
+  }));
+
+  const file = parseExportFile(
+    editExportFixture(({ days }) => (days[0].conflictAnswers = answers)),
+  );
+
+  expect(file.days[0].conflictAnswers).toEqual(answers.slice(1));
+});
+
 it('quotes no journal text in an error', () => {
   expect(getError('{"moodNote": a private thought}').message).not.toContain('private');
 });

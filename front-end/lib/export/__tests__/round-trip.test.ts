@@ -1,4 +1,5 @@
 import { buildDemoHistory } from '@/dev/demo/build-demo-history';
+import { deleteAllData } from '@/lib/account/deletion';
 import { createTestDevice } from '@/test/setup/create-test-device';
 
 import { buildExportFile, serializeExportFile } from '../export-journal';
@@ -25,7 +26,7 @@ it.each([
   const device = await createTestDevice({ days: TEN_YEARS, fakes: { timeZone: exportZone } });
   const expectedFile = await buildExportFile(device.services);
   const text = serializeExportFile(expectedFile);
-  await device.services.database.transact((connection) => connection.execAsync('DELETE FROM days'));
+  await deleteAllData(device.services);
   device.settings.setState({ timeZone: importZone });
 
   const addedDayCount = await importJournal(device.services, parseExportFile(text));
