@@ -7,11 +7,12 @@ export function deleteEntries(connection: SqlConnection): Promise<void> {
   );
 }
 
-/** Returns each table to its state after a new install. */
+/** Resets each table. The cached entitlement stays, because it belongs to the store account. */
 export async function deleteAllRows(connection: SqlConnection): Promise<void> {
   await deleteEntries(connection);
   await connection.execAsync(`
-    DELETE FROM profile; DELETE FROM device_settings;
+    DELETE FROM profile;
+    DELETE FROM device_settings WHERE name != 'cachedEntitlement';
     REPLACE INTO sync_metadata (singleton) VALUES (1);`);
 }
 

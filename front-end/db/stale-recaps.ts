@@ -1,8 +1,8 @@
-import type { SqlConnection } from '@/types/database';
+import type { SqlConnection, SqlValue } from '@/types/database';
 import type { DateString, Recap, Timestamp } from '@/types/journal';
 
 import { saveRecapRecords } from './recap-repository';
-import { getRecordKey, KEY_EXPRESSIONS, type RecordSet } from './sync-tables';
+import type { RecordSet } from './sync-tables';
 
 interface DayChanges {
   days: RecordSet['days'];
@@ -11,25 +11,25 @@ interface DayChanges {
   updatedAt: Timestamp;
 }
 
+/** An SQL condition on a `recaps` row. It is false for a tombstone, which has no `period_end`. */
+const COVERS_PENDING_DAY = `EXISTS (
+  SELECT 1 FROM days WHERE days.sync_state = 'pending' AND date BETWEEN period_start AND period_end
+)`;
+
 /**
- * Replaces each recap that predates a change to one of its days with a tombstone, and returns
- * their count. Days are pushed before recaps, so a current recap has the later revision.
+ * Replaces each recap that matches `condition` with a tombstone, and returns their count.
+ * The first parameter is JSON, whose entries `condition` reads as `key` and `value`.
  */
-export async function deleteStaleRecaps(
+async function deleteMatchingRecaps(
   connection: SqlConnection,
-  { days, remoteDates, updatedAt }: DayChanges,
+  condition: string,
+  parameters: SqlValue[],
+  updatedAt: Timestamp,
 ): Promise<number> {
-  if (days.length === 0) return 0;
   const keys = await connection.getAllAsync<Pick<Recap, 'kind' | 'periodStart'>>(
     `SELECT DISTINCT kind, period_start AS periodStart FROM json_each(?) CROSS JOIN recaps
-     WHERE kind IN ('week', 'month')
-       AND period_start BETWEEN date(key, '-30 days') AND key AND period_end >= key
-       AND iif(sync_state = 'synced',
-         base_revision < value, key IN (SELECT value FROM json_each(?)))`,
-    [
-      JSON.stringify(Object.fromEntries(days.map((day) => [day.date, day.revision]))),
-      JSON.stringify(remoteDates),
-    ],
+     WHERE ${condition}`,
+    parameters,
   );
   await saveRecapRecords(
     connection,
@@ -39,23 +39,44 @@ export async function deleteStaleRecaps(
 }
 
 /**
- * A pulled recap was generated without this device's pending days, however new it is.
- * Taking its revision as `baseRevision` makes the pending version replace it without a conflict.
+ * Deletes each recap that predates a change to one of `days`, and returns their count.
+ * Days are pushed before recaps, so a current recap has the later revision.
  */
-export async function rebasePendingRecaps(
+export async function deleteStaleRecaps(
+  connection: SqlConnection,
+  { days, remoteDates, updatedAt }: DayChanges,
+): Promise<number> {
+  if (days.length === 0) return 0;
+  const revisionsByDate = Object.fromEntries(days.map((day) => [day.date, day.revision]));
+  return deleteMatchingRecaps(
+    connection,
+    `kind IN ('week', 'month')
+     AND period_start BETWEEN date(key, '-30 days') AND key AND period_end >= key
+     AND iif(sync_state = 'synced', base_revision < value, key IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(revisionsByDate), JSON.stringify(remoteDates)],
+    updatedAt,
+  );
+}
+
+/** A pulled recap was generated without this device's pending changes, however new it is. */
+export async function supersedePulledRecaps(
   connection: SqlConnection,
   pulledRecaps: RecordSet['recaps'],
+  updatedAt: Timestamp,
 ): Promise<void> {
   const rows = pulledRecaps.flatMap((recap) =>
-    recap.deleted ? [] : [[getRecordKey(recap), recap.periodEnd, recap.revision]],
+    recap.deleted ? [] : [[recap.kind, recap.periodStart, recap.revision]],
   );
   if (rows.length === 0) return;
+  const parameters = [JSON.stringify(rows)];
+  const isPulled = 'kind = value ->> 0 AND period_start = value ->> 1';
+
+  const condition = `${isPulled} AND sync_state = 'synced' AND ${COVERS_PENDING_DAY}`;
+  await deleteMatchingRecaps(connection, condition, parameters, updatedAt);
+  // With the pulled revision as `baseRevision`, the server stores the pending version as it is.
   await connection.runAsync(
     `UPDATE recaps SET base_revision = value ->> 2 FROM json_each(?)
-     WHERE sync_state = 'pending' AND ${KEY_EXPRESSIONS.recaps} = value ->> 0 AND EXISTS (
-       SELECT 1 FROM days
-       WHERE days.sync_state = 'pending' AND date BETWEEN period_start AND value ->> 1
-     )`,
-    [JSON.stringify(rows)],
+     WHERE ${isPulled} AND sync_state = 'pending' AND (deleted OR ${COVERS_PENDING_DAY})`,
+    parameters,
   );
 }

@@ -51,12 +51,16 @@ export async function resetSyncState(connection: SqlConnection): Promise<void> {
   }
 }
 
-/** Deletes each record, unless it is pending and its `updatedAt` is later than `cutoff`. */
+/**
+ * Deletes each record, except a pending profile or day whose `updatedAt` is later than `cutoff`.
+ * No recap is kept, because a later one can still quote the deleted days.
+ */
 export async function deleteRecordsUntil(
   connection: SqlConnection,
   cutoff: Timestamp,
 ): Promise<void> {
-  for (const table of SYNC_TABLES) {
+  await connection.execAsync('DELETE FROM recaps');
+  for (const table of ['profile', 'days']) {
     await connection.runAsync(
       `DELETE FROM ${table} WHERE sync_state != 'pending' OR updated_at <= ?`,
       [cutoff],

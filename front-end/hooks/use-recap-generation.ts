@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { deleteOutdatedRecaps } from '@/lib/recap/delete-outdated-recaps';
 import { generateRecap } from '@/lib/recap/generate-recap';
 import { getLatestPeriod, getPeriodKey, type RecapPeriod } from '@/lib/recap/periods';
 import { findDuePeriod } from '@/lib/recap/read-recaps';
@@ -14,7 +13,7 @@ import { useJournalTime } from '@/stores/time-store';
 import { useDatabaseMutation } from './mutations/use-database-mutation';
 import { useDatabaseQuery } from './queries/use-database-query';
 import { buildDatabaseKey } from './query-keys';
-import { useEntitlement, useEntitlementRefresh } from './use-entitlement';
+import { useEntitlement } from './use-entitlement';
 import { useForegroundEffect } from './use-foreground-effect';
 
 /**
@@ -32,18 +31,8 @@ function useCandidatePeriods(): RecapPeriod[] {
   return [...visiblePeriods, ...latestPeriods].filter((period) => getResult(period) !== 'failed');
 }
 
-/** Runs for free users too, whose earlier recaps are still exported and synced. */
-function useOutdatedRecapDeletion(): void {
-  // After a failure, the next open tries again.
-  const { mutate } = useDatabaseMutation(deleteOutdatedRecaps, { onError: () => undefined });
-  useEffect(() => mutate(), [mutate]);
-  useForegroundEffect(() => mutate());
-}
-
 /** Generates the recaps that are due, one at a time. A failed one waits for the next open. */
 export function useRecapGeneration(): void {
-  useEntitlementRefresh();
-  useOutdatedRecapDeletion();
   const isPremium = useEntitlement().premium;
   const { calendarDate } = useJournalTime();
   useEffect(clearGenerationResults, [calendarDate, isPremium]);

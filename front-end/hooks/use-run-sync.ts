@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { syncJournal } from '@/lib/sync/sync-cycle';
@@ -8,6 +8,14 @@ import { BACKUP_STATUS_KEY } from './queries/use-backup-status';
 import { DATABASE_QUERY_KEY } from './query-keys';
 import { useServices } from './use-services';
 
+/**
+ * Keeps a covered or closed screen from showing the cached text of a removed journal.
+ * `removeQueries` would not: a covered screen keeps the removed query as its placeholder data.
+ */
+export function clearInactiveQueries(queryClient: QueryClient): void {
+  void queryClient.resetQueries({ queryKey: DATABASE_QUERY_KEY, type: 'inactive' });
+}
+
 /** Returns a function that runs one sync cycle and refreshes the screens when records arrive. */
 export function useRunSync(): () => Promise<void> {
   const services = useServices();
@@ -16,7 +24,8 @@ export function useRunSync(): () => Promise<void> {
   return useCallback(async () => {
     useSyncStore.setState({ isSyncing: true });
     try {
-      await syncJournal(services, () => {
+      await syncJournal(services, (change) => {
+        if (change === 'erasure') clearInactiveQueries(queryClient);
         void queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
       });
     } finally {

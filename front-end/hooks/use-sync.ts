@@ -10,7 +10,7 @@ import type { Unsubscribe } from '@/types/services';
 
 import { useSettings } from './queries/use-settings';
 import { DATABASE_MUTATION_KEY } from './query-keys';
-import { useRunSync } from './use-run-sync';
+import { clearInactiveQueries, useRunSync } from './use-run-sync';
 import { useServices } from './use-services';
 
 function subscribeToAppState(listener: () => void): Unsubscribe {
@@ -39,9 +39,9 @@ export function useSync(): void {
     deleteOrphanedToken(services).catch(() => undefined);
   }, [services]);
 
-  // A screen that opens later must not start from the cached text of a removed journal.
+  // Each erasure that starts on this phone changes `isOnboarded` or `accountId`.
   useEffect(() => {
-    queryClient.removeQueries({ type: 'inactive' });
+    clearInactiveQueries(queryClient);
   }, [queryClient, device.isOnboarded, session.accountId]);
 
   useEffect(() => {

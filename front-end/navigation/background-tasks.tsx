@@ -1,4 +1,5 @@
 import { useSettings } from '@/hooks/queries/use-settings';
+import { useEntitlementRefresh } from '@/hooks/use-entitlement';
 import { useExpiredDrafts } from '@/hooks/use-expired-drafts';
 import { useRecapGeneration } from '@/hooks/use-recap-generation';
 import { useReminderScheduling } from '@/hooks/use-reminder-scheduling';
@@ -15,6 +16,7 @@ export function BackgroundTasks() {
 
 function JournalTasks() {
   useExpiredDrafts();
+  useEntitlementRefresh();
   useRecapGeneration();
   useConversationLinks();
   return null;

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/api-error';
 import { requestPage } from '@/api/sync';
 import { findProfile } from '@/db/profile-repository';
-import { deleteStaleRecaps, rebasePendingRecaps } from '@/db/stale-recaps';
+import { deleteStaleRecaps, supersedePulledRecaps } from '@/db/stale-recaps';
 import { getSyncMetadata, saveSyncMetadata } from '@/db/sync-metadata-repository';
 import { getPendingVersions } from '@/db/sync-reads';
 import { filterRecords, getRecordKey, listRecords } from '@/db/sync-tables';
@@ -34,12 +34,13 @@ async function storePage(connection: SqlConnection, page: Page): Promise<boolean
 
   await writeRecords(connection, records);
   await markRecordsSynced(connection, records);
-  await rebasePendingRecaps(connection, page.recaps);
+  const updatedAt = page.receivedAt.toISOString();
   const staleRecapCount = await deleteStaleRecaps(connection, {
     days: page.days,
     remoteDates: page.days.map((day) => day.date),
-    updatedAt: page.receivedAt.toISOString(),
+    updatedAt,
   });
+  await supersedePulledRecaps(connection, page.recaps, updatedAt);
   return listRecords(records).length + staleRecapCount > 0;
 }
 
@@ -50,7 +51,7 @@ async function fetchPage({ services, signal }: SyncContext, since: number): Prom
 
 async function applyPage({ services, onChange }: SyncContext, page: Page): Promise<void> {
   const hasChanged = await services.database.transact((connection) => storePage(connection, page));
-  if (hasChanged) onChange();
+  if (hasChanged) onChange('records');
 }
 
 /** Applies each page with its cursor in one transaction, while the next page downloads. */

@@ -84,7 +84,7 @@ async function pushBatch<Table extends SyncTable>(
   const hasChanged = await services.database.transact((connection) =>
     storeResponse(connection, pendingRecords, response, services.clock.getNow().toISOString()),
   );
-  if (hasChanged) onChange();
+  if (hasChanged) onChange('records');
 }
 
 /** Advances by key, so a record that the server rejects is sent only once in a cycle. */

@@ -47,7 +47,7 @@ export async function runCycle(
       await pullRecords(context);
       return await write(context);
     } catch (error) {
-      if (await applyAccountError(context.services, error)) context.onChange();
+      if (await applyAccountError(context.services, error)) context.onChange('erasure');
       const isCursorRefused =
         hasErrorCode(error, 'stale_cursor') || hasErrorCode(error, 'data_deleted');
       if (!isCursorRefused || attemptCount === MAX_ATTEMPT_COUNT) throw error;
@@ -56,7 +56,10 @@ export async function runCycle(
 }
 
 /** Runs one sync cycle if the phone is signed in. On a failure, records stay pending. */
-export function syncJournal(services: SyncServices, onChange: () => void): Promise<void> {
+export function syncJournal(
+  services: SyncServices,
+  onChange: SyncContext['onChange'],
+): Promise<void> {
   return enqueueSyncOperation(services.database, async (signal) => {
     if (!(await isSignedIn(services))) return;
     await runCycle({ services, signal, onChange }, pushRecords);

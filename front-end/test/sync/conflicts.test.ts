@@ -1,13 +1,10 @@
-import { editAnswer } from '@/lib/day/answers';
+import { mergeAnswers } from '@/lib/day/answers';
 import { deleteDay } from '@/lib/day/delete-day';
+import { updateDay } from '@/lib/day/update-day';
 import { buildDay } from '@/test/setup/build-day';
 
-import { DATE, DAY_MS, writeInPast } from './support/journal';
-import { createDevicePair, syncInOrder, type SyncDevice } from './support/sync-device';
-
-function editMoodNote(device: SyncDevice, text: string) {
-  return editAnswer(device.services, { date: DATE, field: 'moodNote', text });
-}
+import { DATE, DAY_MS, editMoodNote, writeInPast } from './support/journal';
+import { createDevicePair, syncInOrder } from './support/sync-device';
 
 it('keeps both answers when both phones check in offline on one date', async () => {
   const { first, second } = await createDevicePair();
@@ -96,4 +93,22 @@ it('reports no change when the server stores a pushed day as it is', async () =>
   await first.syncJournal(onChange);
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+it('pushes a day whose conflict answers exceed the limit after a local merge', async () => {
+  const conflictAnswers = Array.from({ length: 200 }, (_, index) => ({
+    field: 'moodNote' as const,
+    text: `Answer ${index}.`,
+  }));
+  const { first, second } = await createDevicePair(
+    buildDay({ date: DATE, moodNote: 'Current.', conflictAnswers }),
+  );
+  await updateDay(first.services, DATE, (day) => mergeAnswers(day, { moodNote: 'Latest.' }));
+
+  await syncInOrder(first, second);
+
+  expect((await second.findDay(DATE))?.conflictAnswers).toEqual([
+    ...conflictAnswers.slice(1),
+    { field: 'moodNote', text: 'Latest.' },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { deleteAccount, deleteAllData } from '@/lib/account/deletion';
 import { buildDay } from '@/test/setup/build-day';
 
-import { DATE, DAY_MS, NEXT_DATE, writeInPast } from './support/journal';
+import { DATE, DAY_MS, NEXT_DATE, saveRecap, writeInPast } from './support/journal';
 import {
   createDevicePair,
   createNetworkError,
@@ -56,6 +56,17 @@ describe('Delete all data', () => {
 
     expect(await listDates(second)).toEqual([NEXT_DATE]);
     expect(await listDates(first)).toEqual([NEXT_DATE]);
+  });
+
+  it('removes a recap that an offline phone generates afterwards from the deleted days', async () => {
+    const { first, second } = await createDevicePair(buildDay({ date: DATE }));
+    await deleteAllData(first.services);
+    second.settings.setState({ clockOffsetMs: DAY_MS });
+    await saveRecap(second);
+
+    await second.syncJournal();
+
+    expect(await second.listRecaps()).toEqual([]);
   });
 
   it('removes an earlier pending day from a phone whose clock is a year ahead', async () => {

@@ -5,10 +5,12 @@ import path from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 
 import { createDatabase } from '@/db/create-database';
+import { getDeviceSettings } from '@/db/device-settings-repository';
 import { findMorningDraft, saveMorningDraft } from '@/db/draft-repository';
 import { seedJournal } from '@/dev/seed-journal';
 import { buildDay } from '@/test/setup/build-day';
 import { createTestDevice } from '@/test/setup/create-test-device';
+import { buildPremiumOptions, YEARLY } from '@/test/setup/recap-fixtures';
 
 import { removeJournal } from '../erase-journal';
 
@@ -57,6 +59,15 @@ it('deletes the drafts', async () => {
   await removeJournal(services);
 
   expect(await services.database.read(findMorningDraft)).toBeNull();
+});
+
+it('keeps the cached entitlement', async () => {
+  const { services } = await createTestDevice(buildPremiumOptions());
+
+  await removeJournal(services);
+
+  const { cachedEntitlement } = await services.database.read(getDeviceSettings);
+  expect(cachedEntitlement?.entitlement).toEqual(YEARLY);
 });
 
 it('deletes exported copies', async () => {

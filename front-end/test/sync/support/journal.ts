@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveRecapRecords } from '@/db/recap-repository';
+import { editAnswer } from '@/lib/day/answers';
 import { addDays } from '@/lib/day/dates';
 import { buildClosedDay } from '@/test/setup/build-day';
 import { ANSWER_FIELDS, type StoredDay } from '@/types/journal';
@@ -23,6 +24,10 @@ export function buildHistory(dayCount: number): StoredDay[] {
 export function listAnswers(day: StoredDay): string[] {
   const conflictTexts = day.conflictAnswers.map((answer) => answer.text);
   return [...ANSWER_FIELDS.map((field) => day[field]), ...conflictTexts].filter(Boolean);
+}
+
+export function editMoodNote(device: SyncDevice, text: string) {
+  return editAnswer(device.services, { date: DATE, field: 'moodNote', text });
 }
 
 /** Saves a recap of the week of `DATE`. */

@@ -75,6 +75,18 @@ export async function syncInOrder(...devices: SyncDevice[]) {
   for (const device of devices) await device.syncJournal();
 }
 
+/** Runs a cycle that loses its connection after `deliveredPushCount` pushes. */
+export async function syncUntilPushFails(device: SyncDevice, deliveredPushCount: number) {
+  let pushCount = 0;
+  device.network.interceptor = async (route, sendRequest) => {
+    if (route === 'POST /sync') pushCount += 1;
+    if (pushCount > deliveredPushCount) throw createNetworkError();
+    return sendRequest();
+  };
+  await expect(device.syncJournal()).rejects.toThrow('unreachable');
+  device.network.interceptor = null;
+}
+
 export async function createSignedInDevice(email: string, options?: TestDeviceOptions) {
   const device = await createSyncDevice(options);
   await device.signIn(email);
