@@ -71,7 +71,7 @@ const PRIVACY: LegalDocument = {
     {
       title: 'On this phone',
       paragraphs: [
-        "Your days, recaps, drafts and settings are kept in Morrow's private storage. On an iPhone, the phone's own backup can include them.",
+        "Your days, recaps, drafts and settings are kept in Morrow's private storage. On an iPhone, they are part of the phone's own backup, to iCloud or a computer. On Android, they are left out of the phone's backup.",
         'Reminders are set on the phone and never show what you wrote. App lock asks the phone to check your face, fingerprint or passcode, and Morrow never sees them.',
       ],
     },
@@ -112,7 +112,7 @@ const PRIVACY: LegalDocument = {
       paragraphs: [
         'Your journal is kept until you delete it. Deleting a day leaves only a note of its date, so that your other phones remove it too.',
         'Delete all data removes the journal from this phone and, while you are signed in, from the server. Delete account also removes your sign-in, and leaves only the random account number. Other signed-in phones follow when they next connect.',
-        "Copies in the server's backups remain until those expire. Files that you exported stay where you put them.",
+        "Copies in the server's backups remain until those expire, and so do copies in an iPhone's earlier backups. Files that you exported stay where you put them.",
       ],
     },
   ],
