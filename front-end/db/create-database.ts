@@ -2,6 +2,9 @@ import type { Database, SqlConnection, SqlOperation } from '@/types/database';
 
 import { MIGRATIONS } from './migrations';
 
+/** Ten years of `days` exceed the default of 2,000, so each search would read them from disk. */
+const CACHE_SIZE_KIB = 8192;
+
 /**
  * Returns a database on one connection, which is opened and migrated on first use.
  * If that fails, the operation rejects and the next one tries again.
@@ -34,9 +37,9 @@ async function prepareConnection(connection: SqlConnection): Promise<SqlConnecti
     throw new Error(`user_version must be at most ${MIGRATIONS.length}, got ${storedVersion}`);
   }
 
-  await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
-  );
+  await connection.execAsync(`
+    PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+    PRAGMA cache_size = -${CACHE_SIZE_KIB};`);
   for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
     await runTransaction(connection, () =>
       connection.execAsync(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),

@@ -11,7 +11,12 @@ export interface DayTombstone {
   updatedAt: Timestamp;
 }
 
-const CONTENT_COLUMNS = {
+// Each of these maps a column name to the field that it stores.
+
+const DAY_COLUMNS = {
+  date: 'date',
+  updated_at: 'updatedAt',
+  deleted: 'deleted',
   id: 'id',
   state: 'state',
   mood: 'mood',
@@ -25,35 +30,56 @@ const CONTENT_COLUMNS = {
   reflection: 'reflection',
   conflict_answers: 'conflictAnswers',
   search_text: 'searchText',
-};
-const COLUMN_NAMES = Object.keys(CONTENT_COLUMNS);
-const FIELD_NAMES = Object.values(CONTENT_COLUMNS);
+} as const;
 
-// A tombstone has no content fields, so they are written as NULL.
-// `WHERE true` lets SQLite parse ON CONFLICT after a SELECT.
-const UPSERT_DAYS = `
-  INSERT INTO days (date, updated_at, deleted, ${COLUMN_NAMES.join(', ')})
-  SELECT value ->> 'date', value ->> 'updatedAt', value ->> 'id' IS NULL,
-    ${FIELD_NAMES.map((name) => `value ->> '${name}'`).join(', ')}
-  FROM json_each(?) WHERE true
-  ON CONFLICT (date) DO UPDATE SET updated_at = excluded.updated_at, deleted = excluded.deleted,
-    ${COLUMN_NAMES.map((name) => `${name} = excluded.${name}`).join(', ')}`;
+const TASK_CONTENT_COLUMNS = {
+  day_date: 'date',
+  slot: 'slot',
+  id: 'id',
+  text: 'text',
+  reason: 'reason',
+  area: 'area',
+  duration_minutes: 'durationMinutes',
+} as const;
 
+const TASK_COLUMNS = {
+  ...TASK_CONTENT_COLUMNS,
+  swappable: 'swappable',
+  swapped: 'swapped',
+  outcome: 'outcome',
+} as const;
+
+const SWAP_OPTION_COLUMNS = { ...TASK_CONTENT_COLUMNS, option_index: 'optionIndex' } as const;
+
+/** Returns an INSERT whose parameter is the result of `serializeRows`. */
+function buildInsert(tableName: string, columns: object): string {
+  const columnNames = Object.keys(columns);
+  // OFFSET stops SQLite from flattening the subquery, which would parse a row once per column.
+  // `WHERE true` lets it parse an ON CONFLICT clause after the SELECT.
+  return `
+    INSERT INTO ${tableName} (${columnNames.join(', ')})
+    SELECT ${columnNames.map((_name, index) => `fields ->> ${index}`).join(', ')}
+    FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`;
+}
+
+/** Writes each row as an array in column order. A missing field becomes NULL. */
+function serializeRows<Field extends string>(
+  rows: Partial<Record<NoInfer<Field>, unknown>>[],
+  columns: Record<string, Field>,
+): string {
+  const fieldNames = Object.values(columns);
+  return JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
+}
+
+const DAY_ASSIGNMENTS = Object.keys(DAY_COLUMNS)
+  .filter((name) => name !== 'date')
+  .map((name) => `${name} = excluded.${name}`);
+
+const UPSERT_DAYS = `${buildInsert('days', DAY_COLUMNS)}
+  ON CONFLICT (date) DO UPDATE SET ${DAY_ASSIGNMENTS.join(', ')}`;
 const DELETE_TASKS = 'DELETE FROM tasks WHERE day_date IN (SELECT value FROM json_each(?))';
-
-const INSERT_TASKS = `
-  INSERT INTO tasks
-    (day_date, slot, id, text, reason, area, duration_minutes, swappable, swapped, outcome)
-  SELECT value ->> 'date', value ->> 'slot', value ->> 'id', value ->> 'text', value ->> 'reason',
-    value ->> 'area', value ->> 'durationMinutes', value ->> 'swappable', value ->> 'swapped',
-    value ->> 'outcome'
-  FROM json_each(?)`;
-
-const INSERT_SWAP_OPTIONS = `
-  INSERT INTO swap_options (day_date, slot, option_index, id, text, reason, area, duration_minutes)
-  SELECT value ->> 'date', value ->> 'slot', value ->> 'optionIndex', value ->> 'id',
-    value ->> 'text', value ->> 'reason', value ->> 'area', value ->> 'durationMinutes'
-  FROM json_each(?)`;
+const INSERT_TASKS = buildInsert('tasks', TASK_COLUMNS);
+const INSERT_SWAP_OPTIONS = buildInsert('swap_options', SWAP_OPTION_COLUMNS);
 
 /** Replaces the content of each day or tombstone, and leaves the sync columns unchanged. */
 export async function writeDayRecords(
@@ -63,22 +89,20 @@ export async function writeDayRecords(
   const days = records.filter((record) => 'tasks' in record);
   const dayRows = records.map((record) =>
     'tasks' in record
-      ? { ...record, tasks: undefined, searchText: buildSearchText(record) }
-      : record,
+      ? { ...record, deleted: false, searchText: buildSearchText(record) }
+      : { ...record, deleted: true },
   );
-  const taskRows = days.flatMap(({ date, tasks }) =>
-    tasks.map((task) => ({ ...task, swapOptions: undefined, date })),
-  );
-  const swapOptionRows = days.flatMap(({ date, tasks }) =>
-    tasks.flatMap(({ slot, swapOptions }) =>
-      swapOptions.map((option, optionIndex) => ({ ...option, date, slot, optionIndex })),
-    ),
+  const taskRows = days.flatMap(({ date, tasks }) => tasks.map((task) => ({ ...task, date })));
+  const swapOptionRows = taskRows.flatMap(({ date, slot, swapOptions }) =>
+    swapOptions.map((option, optionIndex) => ({ ...option, date, slot, optionIndex })),
   );
 
-  await connection.runAsync(UPSERT_DAYS, [JSON.stringify(dayRows)]);
+  await connection.runAsync(UPSERT_DAYS, [serializeRows(dayRows, DAY_COLUMNS)]);
   await connection.runAsync(DELETE_TASKS, [serializeDates(records)]);
-  await connection.runAsync(INSERT_TASKS, [JSON.stringify(taskRows)]);
-  await connection.runAsync(INSERT_SWAP_OPTIONS, [JSON.stringify(swapOptionRows)]);
+  await connection.runAsync(INSERT_TASKS, [serializeRows(taskRows, TASK_COLUMNS)]);
+  await connection.runAsync(INSERT_SWAP_OPTIONS, [
+    serializeRows(swapOptionRows, SWAP_OPTION_COLUMNS),
+  ]);
 }
 
 /** Writes each day or tombstone as a change made on this device. */
