@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Palette, Radii, Sizes, Space } from '@/constants/theme';
 
@@ -10,7 +10,7 @@ interface ChipProps {
   onPress(): void;
   /** When set, the chip is a radio button. */
   isSelected?: boolean;
-  style?: StyleProp<ViewStyle>;
+  isStretched?: boolean;
 }
 
 interface ChipGroupProps<Value> {
@@ -22,15 +22,17 @@ interface ChipGroupProps<Value> {
   isStretched?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, style }: ChipProps) {
+export function Chip({ label, onPress, isSelected, isStretched }: ChipProps) {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, isStretched && styles.stretched]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}
+      >
         <AppText
           variant="tag"
           color={isSelected ? Palette.primary : Palette.secondary}
@@ -59,7 +61,7 @@ export function ChipGroup<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={isStretched && styles.stretched}
+          isStretched={isStretched}
         />
       ))}
     </View>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   selected: { borderColor: Palette.link, backgroundColor: Palette.controlSelected },
   label: { fontSize: 13, lineHeight: 18, textAlign: 'center' },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.sm },
-  stretched: { flexGrow: 1, minWidth: '34%' },
+  stretchedChip: { paddingHorizontal: Space.xs },
+  stretched: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -64,5 +64,10 @@ export function ConversationScreen({
 const styles = StyleSheet.create({
   top: { flexGrow: 1 },
   scrollView: { flexGrow: 0 },
-  messages: { gap: 10, paddingTop: Space.sm, paddingHorizontal: Sizes.screenMargin },
+  messages: {
+    gap: 10,
+    paddingTop: Space.sm,
+    paddingBottom: Space.xs,
+    paddingHorizontal: Sizes.screenMargin,
+  },
 });

@@ -45,6 +45,7 @@ export function PlanReveal({ day, onUseQuickPlan, onDone }: PlanRevealProps) {
   return (
     <SkyScreen
       phase={getSkyPhase(hour)}
+      isSkyFlexible={!isReady}
       horizonHeight={radius * 2 + 30}
       sun={{ radius, horizontalFraction: 0.5, elevation: hasSunRisen ? radius + 22 : 8 }}
       header={<ScreenHeader title="Morning" exit="close" />}

@@ -31,6 +31,7 @@ export function PlannedDay({ day, hasDraft }: { day: Day; hasDraft: boolean }) {
   const { hour } = useJournalTime();
   const { formatTime } = useTimeFormat();
   const isEveningOpen = isEveningHour(hour) || hasDraft;
+  const offersSupport = day.safetyFlag || day.mood === 1;
   const openEvening = () => navigation.navigate('Evening', { date: day.date });
 
   return (
@@ -56,6 +57,7 @@ export function PlannedDay({ day, hasDraft }: { day: Day; hasDraft: boolean }) {
       }
     >
       <View style={styles.tasks}>
+        {offersSupport && <SupportLink />}
         <TaskCards day={day} />
       </View>
       {!isEveningOpen && (
@@ -68,7 +70,7 @@ export function PlannedDay({ day, hasDraft }: { day: Day; hasDraft: boolean }) {
           <TextButton label="Close the day early" onPress={openEvening} />
         </View>
       )}
-      {day.safetyFlag || day.mood === 1 ? <SupportLink /> : <RecapReadyCard />}
+      {!offersSupport && <RecapReadyCard />}
     </SkyScreen>
   );
 }
