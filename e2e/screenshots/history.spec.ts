@@ -164,6 +164,7 @@ test('history on a small phone with maximum-length text', async ({ phone }) => {
   await phone.press(/choose a month$/);
   await captureState(phone, 'calendar-picker');
   await phone.press('September 2021');
+  await expect(phone.getText('Bright')).toBeVisible();
   await scrollToEnd(phone);
   await captureState(phone, 'calendar-legend');
   await phone.press(/^Wednesday 29 September/);

@@ -6,7 +6,7 @@ import { DeletionSheet } from './deletion-sheet';
 
 function describeScope({ sessionState, accountId }: Settings['session']): string {
   if (sessionState === 'signed_in') {
-    return "This removes all your days, recaps and settings from this phone, your backup and your other phones. Your account stays. It can't be undone.";
+    return "This removes all your days, recaps and settings from this phone, your backup and your other phones. It can't be undone. Your account stays.";
   }
   return accountId === null
     ? "This removes all your days, recaps and settings from this phone. It can't be undone."

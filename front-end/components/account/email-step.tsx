@@ -66,11 +66,7 @@ export function EmailStep({ initialEmail, errorMessage, isSending, onSubmit }: E
       footer={<Button label="Send code" isBusy={isSending} onPress={() => submitEmail()} />}
     >
       <View style={styles.benefits}>
-        <FeatureRow
-          icon="cloud"
-          title="Backed up"
-          description="Your days follow you to a new phone."
-        />
+        <FeatureRow icon="cloud" title="Backed up" description="Your days go where you sign in." />
         <FeatureRow
           icon="eye-off"
           title="Only for signing in"

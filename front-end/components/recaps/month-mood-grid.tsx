@@ -26,7 +26,7 @@ export function MonthMoodGrid({ monthStart, days }: { monthStart: DateString; da
         weeks={buildRecapGrid(monthStart)}
         renderDate={(date) => (
           <View style={styles.cell}>
-            <AppText variant="caption" color={Palette.secondary}>
+            <AppText variant="caption" color={Palette.secondary} maxFontSizeMultiplier={1.5}>
               {parseDate(date).date()}
             </AppText>
             <DayFace mood={moodsByDate.get(date)} size={FACE_SIZE} />
