@@ -91,6 +91,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['front-end/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='AppText'] > JSXExpressionContainer > Literal[value=' ']",
+          message:
+            'A string outside AppText is an error on a phone, although a browser accepts it.',
+        },
+      ],
+    },
+  },
+  {
     files: ['front-end/{lib,db,api}/**'],
     ignores: TEST_FILES,
     rules: {

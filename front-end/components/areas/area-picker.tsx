@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
 import { Card } from '@/components/base/card';
@@ -8,6 +8,7 @@ import { AREA_ICONS } from '@/components/day/area-pill';
 import { AreaColors, Palette, Space } from '@/constants/theme';
 import { AREA_DESCRIPTIONS } from '@/content/labels';
 import type { AreaSelection } from '@/hooks/use-area-selection';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { AREAS, type Area } from '@/types/journal';
 
 interface AreaPickerProps {
@@ -22,10 +23,8 @@ interface AreaTileProps {
   isCompact: boolean;
 }
 
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
-
 export function AreaPicker({ selection, isCompact = false }: AreaPickerProps) {
-  const isSingleColumn = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const isSingleColumn = useHasLargeText();
   return (
     <View style={styles.grid}>
       {AREAS.map((area) => {

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Palette, Space } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 import { AppText } from './app-text';
 import { Glow } from './glow';
@@ -16,10 +17,11 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Explains an empty or error state. Its children are the buttons for what to do next. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <Glow color={Palette.sun} opacity={0.14} radius={110} />
+        <Glow color={Palette.sun} opacity={0.14} radius={isShortWindow ? 60 : 110} />
         <IconTile icon={icon} size={64} />
       </View>
       <AppText variant="title" role="heading" isCentered>

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: applyOpacity(Palette.sun, 0.13),
   },
-  row: { flexDirection: 'row', gap: 14, marginBottom: Space.xs },
+  row: { flexDirection: 'row', gap: 14, marginVertical: Space.xs / 2 },
   texts: { flex: 1 },
 });

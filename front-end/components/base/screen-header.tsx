@@ -34,7 +34,7 @@ export function ScreenHeader({ title, exit = 'back', onExit, accessory }: Screen
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="heading" role="heading" numberOfLines={2}>
+          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         )}

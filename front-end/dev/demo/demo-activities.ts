@@ -155,7 +155,7 @@ export const ACTIVITIES: Record<Area, DemoActivity[]> = {
     defineActivity(
       'Tax paperwork, again.',
       'Found every receipt but one.',
-      'Got the folder out. That was it.',
+      'Got the papers out. That was it.',
     ),
     defineActivity(
       'Trying to save for a trip.',

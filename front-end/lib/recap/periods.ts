@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/lib/calendar/month-grid';
 import {
   addDays,
   formatDateRange,
@@ -13,8 +14,6 @@ export type RecapPeriod = Pick<Recap, 'kind' | 'periodStart'>;
 
 /** The number of check-ins that a period needs for a recap. */
 export const MIN_DAY_COUNTS: Record<RecapKind, number> = { week: 2, month: 4 };
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns the week (Monday to Sunday) or the month that contains `date`. */
 export function getPeriodRange(kind: RecapKind, date: DateString): DateRange {
