@@ -2,8 +2,6 @@ import { detectSelfHarm } from '@/lib/safety/detect-self-harm';
 import { cleanText } from '@/lib/text/clean-text';
 import { ANSWER_FIELDS, type AnswerField, type DateString, type StoredDay } from '@/types/journal';
 
-import { updateDay, type JournalServices } from './update-day';
-
 export interface AnswerEdit {
   date: DateString;
   field: AnswerField;
@@ -45,12 +43,4 @@ function mergeAnswer(day: StoredDay, field: AnswerField, text: string): StoredDa
     conflictAnswers: [...day.conflictAnswers, { field, text }],
     safetyFlag: day.safetyFlag || detectSelfHarm(text),
   };
-}
-
-/** Resolves to null if the day no longer exists. */
-export function editAnswer(
-  services: JournalServices,
-  { date, field, text }: AnswerEdit,
-): Promise<StoredDay | null> {
-  return updateDay(services, date, (day) => setAnswer(day, field, text));
 }

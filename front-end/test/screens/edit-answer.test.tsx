@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { editAnswer } from '@/lib/day/answers';
 import { deleteDay } from '@/lib/day/delete-day';
 import { buildDay } from '@/test/setup/build-day';
+import { editAnswer } from '@/test/setup/edit-answer';
 import { press, pressAndroidBack, setFakeSettings, typeText } from '@/test/setup/launch-app';
 import { openDayDetail } from '@/test/setup/open-day-detail';
 

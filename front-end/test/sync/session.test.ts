@@ -1,9 +1,9 @@
 import { revokeSession } from '@/api/auth';
 import { signOut } from '@/lib/account/session';
-import { editAnswer } from '@/lib/day/answers';
 import { deleteDay } from '@/lib/day/delete-day';
 import { updateSettings } from '@/lib/profile/update-settings';
 import { buildDay } from '@/test/setup/build-day';
+import { editAnswer } from '@/test/setup/edit-answer';
 
 import { buildHistory, DATE, NEXT_DATE } from './support/journal';
 import {

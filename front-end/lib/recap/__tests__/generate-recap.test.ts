@@ -1,9 +1,9 @@
-import { editAnswer } from '@/lib/day/answers';
 import { deleteDay } from '@/lib/day/delete-day';
 import { closeDay } from '@/lib/day/evening';
 import { generateRecap } from '@/lib/recap/generate-recap';
 import { buildClosedDay, buildDay } from '@/test/setup/build-day';
 import { createTestDevice } from '@/test/setup/create-test-device';
+import { editAnswer } from '@/test/setup/edit-answer';
 import {
   buildClosedDays,
   createModelDevice,

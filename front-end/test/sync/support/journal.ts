@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveRecapRecords } from '@/db/recap-repository';
-import { editAnswer } from '@/lib/day/answers';
 import { addDays } from '@/lib/day/dates';
 import { buildClosedDay } from '@/test/setup/build-day';
+import { editAnswer } from '@/test/setup/edit-answer';
 import { ANSWER_FIELDS, type StoredDay } from '@/types/journal';
 
 import type { SyncDevice } from './sync-device';

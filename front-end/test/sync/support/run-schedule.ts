@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { ApiError } from '@/api/api-error';
-import { editAnswer } from '@/lib/day/answers';
 import { deleteDay } from '@/lib/day/delete-day';
 import { closeDay } from '@/lib/day/evening';
 import { setTaskOutcome } from '@/lib/day/tasks';
 import { saveDayChange } from '@/lib/day/update-day';
 import { removeJournal } from '@/lib/sync/erase-journal';
 import { buildDay } from '@/test/setup/build-day';
+import { editAnswer } from '@/test/setup/edit-answer';
 import type { StoredDay } from '@/types/journal';
 
 import { listAnswers, saveRecap, writeInPast } from './journal';
