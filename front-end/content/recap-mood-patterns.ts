@@ -1,4 +1,5 @@
 export interface MoodPatternText {
+  /** One sentence each. */
   statements: string[];
   suggestions: string[];
 }
@@ -7,82 +8,73 @@ export interface MoodPatternText {
 export const MOOD_PATTERN_TEXTS = {
   lowWeekday: {
     statements: [
-      '{weekday}s tended to start lower than other days.',
-      'Of all the days, {weekday}s usually began hardest.',
+      '{weekday}s tended to be your hardest mornings.',
+      'You tended to feel lowest on {weekday}s.',
     ],
     suggestions: [
-      'Ask less of {weekday}s, and set one thing up the night before so that they start softly.',
-      'Give {weekday} mornings something to look forward to, however small.',
+      'Make {weekday}s easier by getting your things ready the night before.',
+      'Plan a breakfast you really like for {weekday}s.',
     ],
   },
   rising: {
     statements: [
-      'Your mornings were lighter in the later part of the {period}.',
-      'The {period} ended on better mornings than it began with.',
-      'Your mood was higher late in the {period} than early on.',
+      'Your mornings got better later in the {period}.',
+      'You ended the {period} feeling better than you started it.',
+      'Your mood picked up later in the {period}.',
     ],
     suggestions: [
-      'Leave the first days of next {period} a little emptier, in case it starts slowly too.',
-      'Note one thing about those later, lighter mornings that you could bring into the next ones.',
+      'The start of the {period} was the harder part. Try keeping next Monday evening free.',
+      'The {period} started harder than it ended. Plan something you enjoy for next Monday.',
     ],
   },
   falling: {
     statements: [
-      'Your lighter mornings came early in the {period}.',
-      'Mornings were easier at the start of the {period} than towards the end.',
+      'You felt best early in the {period}.',
+      'Mornings were easier at the start of the {period} than at the end.',
     ],
     suggestions: [
-      'Keep an evening free late next {period}, around where this one dipped.',
-      'Plan something restful for halfway through next {period}, before you need it.',
+      'Keep one evening free towards the end of next {period}.',
+      'Plan an early night for the middle of next {period}.',
     ],
   },
   rebound: {
     statements: [
-      '{day} began {mood}, and by the next morning you felt {nextMood}.',
-      'After {aMood} start on {day}, you felt {nextMood} just a day later.',
+      'You felt {mood} on {day}, but {nextMood} by the next morning.',
+      '{day} started {mood}, but the next morning you felt {nextMood}.',
     ],
     suggestions: [
-      'When a morning is hard, reread {day} and the day after it. It lifted that time.',
-      'Write down anything you remember about the evening of {day}. It may be useful on another hard day.',
+      'Next time a morning feels {mood}, save any big decision for the day after.',
+      'When a day starts {mood}, move one job to tomorrow.',
     ],
   },
   weekend: {
     statements: [
-      'Weekend mornings were lighter than weekday ones.',
-      'You tended to feel better at the weekend than in the week.',
+      'Your mornings were better at the weekend.',
+      'You tended to feel better at the weekend.',
     ],
     suggestions: [
-      'Borrow one small part of a weekend morning and try it on a weekday.',
-      'Think of what you like about weekend mornings, and put ten minutes of it into a Wednesday.',
+      'Pick one thing you like about weekend mornings and do it on a Wednesday.',
+      'Try a slow, weekend-style breakfast on one weekday.',
     ],
   },
   bestDay: {
-    statements: [
-      '{day} had the lightest start, when you felt {mood}.',
-      'Your best morning was {day}, which you marked {mood}.',
-    ],
+    statements: ['Your best morning was {day}.', 'You felt your best on {day}.'],
     suggestions: [
-      'Reread {day} and the evening before it, and see if there is anything you would like to repeat.',
+      'Think back to the evening before your best morning, and try one like it next {period}.',
     ],
   },
   constant: {
-    statements: [
-      'You felt {mood} at every check-in.',
-      'Each time you checked in, the word was {mood}.',
-    ],
+    statements: ['You felt {mood} each time you checked in.', 'You felt {mood} at every check-in.'],
     suggestions: [],
   },
   usual: {
-    statements: [
-      'Most of your mornings felt {mood}.',
-      'More often than not, you started the day feeling {mood}.',
-    ],
+    statements: ['Most mornings, you felt {mood}.', 'You usually started the day feeling {mood}.'],
     suggestions: [],
   },
   range: {
     statements: [
-      'Your mornings ran from {mood} to {highestMood}.',
-      'Your mood moved between {mood} and {highestMood}.',
+      'Your mornings ranged from {mood} to {highestMood}.',
+      'You felt anywhere from {mood} to {highestMood}.',
     ],
     suggestions: [],
   },

@@ -1,168 +1,161 @@
+import type { Area } from '@/types/journal';
+
 export interface TaskPatternText {
-  /** Short enough for a list preview, and complete without the example. */
+  /** One sentence each, short enough for a list preview and complete without the example. */
   headlines: string[];
-  /** Each names one done task: its `{action}` in the past tense, its `{area}` and its `{day}`. */
+  /**
+   * One sentence each. `{action}` is one done task in the past tense, and `{actions}` is up to two
+   * from the same area. The headline or the example names that area.
+   */
   examples: string[];
   suggestions: string[];
 }
+
+/** Values for `{areaIntro}`. */
+export const AREA_INTROS: Record<Area, string> = {
+  Body: 'for your body',
+  Mind: 'for your mind',
+  Work: 'on the work side',
+  Home: 'at home',
+  People: 'when it came to people',
+  Money: 'on the money side',
+  Creativity: 'on the creative side',
+  Rest: 'to get some rest',
+};
+
+const AREA_EXAMPLES = ['{areaIntro}, you {actions}.'];
 
 /** `{period}` is "week" or "month". A sentence reports what happened and never why. */
 export const TASK_PATTERN_TEXTS = {
   leadingArea: {
     headlines: [
-      'You made the most room for {area} this {period}.',
-      'This {period} leaned towards {area}, with {count} things done there.',
-      'More of your small things went to {area} than anywhere else.',
+      'You gave {area} the most attention this {period}.',
+      'You did {count} {areaName} tasks, more than any other kind.',
+      'You kept making time for {area} this {period}.',
     ],
-    examples: ['On {day}, for instance, you {action}.', 'That included {day}, when you {action}.'],
+    examples: ['Among other things, you {actions}.', 'Along the way, you {actions}.'],
     suggestions: ['{areaIdea}'],
   },
   lowMood: {
     headlines: [
-      'Something got done even when the day began hard.',
-      'A hard start still left room for something small.',
-      "You didn't wait to feel better before doing something.",
+      'You made time for {area}, even after a hard start.',
+      'Even on a hard day, you found time for {area}.',
     ],
     examples: [
-      'You felt {mood} on {day} and still made time for {area}: you {action}.',
-      '{day} began {mood}, yet {area} got a moment when you {action}.',
+      'You felt {mood} on {day}, and you still {action}.',
+      '{day} started {mood}, but you still {action}.',
     ],
     suggestions: [
-      'Next time a day starts hard, try {task} again. You have done it on such a day before.',
-      'If a day begins {mood} again, choose the smallest of the three and let that be the plan.',
+      'Next time you wake up {mood}, pick the smallest task and do only that.',
+      'On the next hard morning, start with {task}.',
+    ],
+  },
+  lowMoodDays: {
+    headlines: [
+      'You got things done even on days that started hard.',
+      'You had some hard mornings, and you still got things done.',
+      'Even after hard mornings, you did some of what you planned.',
+    ],
+    examples: AREA_EXAMPLES,
+    suggestions: [
+      'On the next hard morning, pick the smallest task and do only that.',
+      'On the next hard morning, start with {task}.',
     ],
   },
   shortTasks: {
     headlines: [
-      'The short things fitted most easily into your days.',
-      'Five minutes or less was your size this {period}.',
-      'Quick things went best, and you did {count} of them.',
+      'Quick tasks suited you this {period}.',
+      'You did {count} things that needed five minutes or less.',
+      'The quick tasks went best this {period}.',
     ],
-    examples: [
-      'A few minutes went to {area} on {day}, when you {action}.',
-      'On {day} you {action}, a quick one for {area}.',
-    ],
+    examples: AREA_EXAMPLES,
     suggestions: [
-      'Do the shortest task straight after you check in, before the day has other ideas.',
-      'When a task looks long, give it five minutes and call that done.',
-      'Tie one quick task to something you already do, like waiting for the kettle.',
+      'Try doing the shortest task straight after you check in.',
+      'When a task looks long, set a timer for five minutes and stop when it rings.',
+      'Try doing one quick task while the kettle boils.',
     ],
   },
   completeArea: {
     headlines: [
-      'Everything you planned for {area} happened.',
-      'Whenever the plan had something for {area}, you did it.',
-      'All {count} of the small things for {area} got done.',
+      'You did every {areaName} task you planned.',
+      'Whenever a {areaName} task came up, you did it.',
+      'You did all {count} of your {areaName} tasks.',
     ],
-    examples: ['That included {day}, when you {action}.', 'On {day}, for instance, you {action}.'],
+    examples: ['Along the way, you {actions}.', 'Among other things, you {actions}.'],
     suggestions: ['{areaIdea}'],
   },
   swappedTasks: {
     headlines: [
-      'You changed the plan to suit you, and then did it.',
-      'The second choice was sometimes the right one.',
-      'A swapped task turned into a done one.',
+      'You swapped in a {areaName} task and got it done.',
+      'You changed the plan and made time for {area}.',
     ],
-    examples: [
-      'After a swap on {day} you {action}, and {area} got the time.',
-      'On {day} you chose your own way to make time for {area}, and {action}.',
-    ],
+    examples: ['That was {day}, when you {action}.'],
     suggestions: [
-      "If a task doesn't fit, swap it early, while there's still plenty of day for the new one.",
-      'Look at the other options even when a task seems fine. One of them may be more like you.',
+      "If a task doesn't appeal, swap it as soon as you see it.",
+      "Each morning, swap the task you're least likely to do.",
     ],
   },
   fullDay: {
     headlines: [
-      'All three small things happened on {dayCount}.',
-      'On {dayCount}, the whole plan found its place.',
+      'You did all three things on {dayCount}.',
+      'On {dayCount}, you did everything you planned.',
     ],
-    examples: [
-      '{day} was one, with time for {area} when you {action}.',
-      'Part of {day} went to {area}, when you {action}.',
-    ],
-    suggestions: [
-      'Reread {day} in your journal. If something about it can be repeated, borrow it for one day next {period}.',
-      'Think back to when you fitted things in on {day}, and try the same times again.',
-    ],
+    examples: AREA_EXAMPLES,
+    suggestions: ['When you read your plan, pick a time of day for each task.', '{areaIdea}'],
   },
   longTasks: {
     headlines: [
-      'You found room for the longer things this {period}.',
-      'You took to the longer tasks more than the quick ones.',
+      'You made time for the longer tasks this {period}.',
+      'The longer tasks suited you this {period}.',
     ],
-    examples: [
-      'On {day} you set time aside for {area} and {action}.',
-      'A proper stretch of {day} went to {area}, when you {action}.',
-    ],
+    examples: AREA_EXAMPLES,
     suggestions: [
-      'Pick a quarter of an hour that is usually free, and keep it for the longest task of the day.',
-      'Choose one of the longer things you enjoyed and give it a regular day.',
+      'Try keeping 15 minutes free after lunch for the longest task.',
+      'Try starting the day with the longest of your three tasks.',
     ],
   },
   repeatedTask: {
     headlines: [
-      'One small thing became a regular this {period}.',
-      'You found something worth doing more than once.',
+      'You came back to the same {areaName} task this {period}.',
+      'One {areaName} task got done more than once.',
     ],
-    examples: [
-      '{times} you made time for {area} in the same way: you {action}.',
-      'On {dayCount} you {action}, each a little time for {area}.',
-    ],
+    examples: ['On {dayCount}, you {action}.'],
     suggestions: [
-      "Try {task} on a day when it isn't in the plan, and see if it has become yours.",
-      'Give {task} a fixed moment in the day, so that it needs no deciding.',
+      "Try {task} on a day when it isn't in your plan.",
+      'Pick a regular time of day for {task}.',
     ],
   },
   firstTask: {
     headlines: [
-      'The first thing on the list happened every time.',
-      'Whatever came first in the plan got done, every day you checked in.',
+      'You did the first task on your list every time.',
+      'Whatever was top of your list, you did it.',
     ],
-    examples: [
-      'On {day} that meant time for {area}: you {action}.',
-      '{day} led with {area}, and you {action}.',
-    ],
+    examples: AREA_EXAMPLES,
     suggestions: [
-      'Name what matters most when you check in, and keep treating the other two tasks as extras.',
-      'Try doing the second task straight after the first, while you are already moving.',
+      'When you check in, name the one thing you most want to get done.',
+      "Try doing the second task straight after the first, while you're already going.",
     ],
   },
   everyDay: {
     headlines: [
-      'Every day you checked in, something got done.',
-      'Each check-in turned into at least one real thing.',
+      'You got something done every day you checked in.',
+      'Every day you made a plan, you did something on it.',
     ],
-    examples: [
-      'On {day} you made time for {area} and {action}.',
-      'A little of {day} went to {area}, when you {action}.',
-    ],
-    suggestions: [
-      'Keep one thing a day as the measure. Anything after that is extra.',
-      '{areaIdea}',
-    ],
+    examples: AREA_EXAMPLES,
+    suggestions: ['Each morning, pick one task to do before lunch.', '{areaIdea}'],
   },
   manyAreas: {
-    headlines: [
-      'You spread your time across {areas}.',
-      'The {period} had something in it for {areas}.',
-    ],
+    headlines: ['You made time for {areas}.', 'This {period} you found time for {areas}.'],
     examples: ['On {day} you {action}.'],
-    suggestions: [
-      'Try one day with a single area, and see how it feels to stay in one place.',
-      '{areaIdea}',
-    ],
+    suggestions: ['Pick one day next {period} and give it to a single area.', '{areaIdea}'],
   },
   anyTask: {
     headlines: [
       'You made some time for {area} this {period}.',
-      'A little of this {period} went to {area}.',
+      'You found a little time for {area} this {period}.',
     ],
     examples: ['On {day} you {action}.'],
-    suggestions: [
-      '{areaIdea}',
-      'Choose just one of the three each day, and decide when it will happen.',
-    ],
+    suggestions: ['{areaIdea}', "Each morning, pick just one task and decide when you'll do it."],
   },
 } satisfies Record<string, TaskPatternText>;
 
@@ -171,20 +164,16 @@ export type TaskPatternKind = keyof typeof TASK_PATTERN_TEXTS;
 /** For a period that has no task to quote. */
 export const CHECK_IN_TEXT = {
   headlines: [
-    'You stopped on {dayCount} to say how things really were.',
-    'You checked in on {dayCount}, and that is its own small thing.',
-    'On {dayCount} this {period}, you took a moment to ask how you were.',
+    'You took a moment to check in on {dayCount}.',
+    'You checked in with yourself on {dayCount} this {period}.',
+    'On {dayCount} this {period}, you stopped to ask how you were.',
   ],
   suggestions: [
-    'Pick only the shortest of the three tasks, and do it before you put the phone down.',
-    "Try choosing a single area for a few days, and swap any task that doesn't sound like you.",
-    'Let the first minute of a task count as doing it.',
+    'Try doing the shortest task before you put your phone down.',
+    'For a few days, choose just the one area you care about most.',
+    'Pick one task and give it just one minute.',
   ],
 };
 
-/** A second done task of a week, from another area and day than the first. */
-export const SECOND_EXAMPLES = [
-  '{day} had room for {area} too: you {action}.',
-  'You also {action} on {day}.',
-  'On {day} you turned to {area} and {action}.',
-];
+/** A done task from another area than the first example. */
+export const SECOND_EXAMPLES = ['And {areaIntro}, you {action}.', '{areaIntro}, you {action}.'];

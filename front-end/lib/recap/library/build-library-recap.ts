@@ -10,12 +10,12 @@ import { getCyclicItem } from '@/lib/plan/library/variation';
 import { countCodePoints } from '@/lib/text/text-length';
 import type { Day, Recap, RecapKind } from '@/types/journal';
 
-import { describeTasks } from './describe-tasks';
+import { describeTasks, type TaskDescription } from './describe-tasks';
 import { findMoodPatterns, summarizeMoods, type MoodPattern } from './find-mood-patterns';
 import { fillVariant, formatDay, quoteSentence } from './format-values';
 import { buildPeriod, type Period } from './period';
 
-const MAX_MOOD_PATTERN_COUNT = { week: 1, month: 2 };
+const MAX_SENTENCE_COUNT = { week: 3, month: 5 };
 const QUOTABLE_CARRY_LINE = /^.{12,100}$/u;
 // Seven entries, so that a source does not always coincide with the same pattern or variant.
 const SUGGESTION_SOURCES = ['task', 'mood', 'task', 'carry', 'task', 'mood', 'mood'] as const;
@@ -24,12 +24,18 @@ function hasQuietDay({ days, quotableDays }: Period): boolean {
   return quotableDays.length < days.length;
 }
 
-function selectMoodPatterns(period: Period, taskPassageCount: number): MoodPattern[] {
+function selectMoodPattern(
+  period: Period,
+  { sentences, namedDate }: TaskDescription,
+): MoodPattern | undefined {
   // Any account of these moods would either mention the flagged day or gloss over it.
-  if (hasQuietDay(period)) return [];
-  const patterns = findMoodPatterns(period).slice(0, MAX_MOOD_PATTERN_COUNT[period.kind]);
-  const needsSummary = patterns.length === 0 && (period.kind === 'month' || taskPassageCount === 1);
-  return needsSummary ? [summarizeMoods(period)] : patterns;
+  if (hasQuietDay(period)) return undefined;
+  // The mood sentence is last, so its date must be after `namedDate` to keep chronological order.
+  const pattern = findMoodPatterns(period).find(
+    ({ date }) => !date || !namedDate || date > namedDate,
+  );
+  const needsSummary = sentences.length < MAX_SENTENCE_COUNT[period.kind];
+  return pattern ?? (needsSummary ? summarizeMoods(period) : undefined);
 }
 
 function buildMoodSuggestion(pattern: MoodPattern | undefined, period: Period): string | null {
@@ -63,10 +69,10 @@ function selectSuggestion(
   return source === 'carry' ? (buildCarrySuggestion(period) ?? taskSuggestion) : taskSuggestion;
 }
 
-/** Joins the passages in order, omitting any that would exceed `TextLimits.recapWorked`. */
-function joinWithinLimit(passages: string[]): string {
-  return passages.reduce((text, passage) => {
-    const extendedText = `${text} ${passage}`;
+/** Joins the sentences in order, omitting any that would exceed `TextLimits.recapWorked`. */
+function joinWithinLimit(sentences: string[]): string {
+  return sentences.reduce((text, sentence) => {
+    const extendedText = `${text} ${sentence}`;
     return countCodePoints(extendedText) <= TextLimits.recapWorked ? extendedText : text;
   });
 }
@@ -80,13 +86,17 @@ export function buildLibraryRecap({
   days: Day[];
 }): Pick<Recap, 'worked' | 'suggestion'> {
   const period = buildPeriod(kind, days);
-  const { passages, suggestion } = describeTasks(period);
-  const moodPatterns = selectMoodPatterns(period, passages.length);
-  const moodPassages = moodPatterns.map((pattern) =>
-    fillVariant(MOOD_PATTERN_TEXTS[pattern.kind].statements, period, pattern.values),
+  const description = describeTasks(period);
+  const moodPattern = selectMoodPattern(period, description);
+  const moodSentences = moodPattern
+    ? [fillVariant(MOOD_PATTERN_TEXTS[moodPattern.kind].statements, period, moodPattern.values)]
+    : [];
+  const taskSentences = description.sentences.slice(
+    0,
+    MAX_SENTENCE_COUNT[kind] - moodSentences.length,
   );
   return {
-    worked: joinWithinLimit([...passages, ...moodPassages]),
-    suggestion: selectSuggestion(period, suggestion, moodPatterns[0]),
+    worked: joinWithinLimit([...taskSentences, ...moodSentences]),
+    suggestion: selectSuggestion(period, description.suggestion, moodPattern),
   };
 }

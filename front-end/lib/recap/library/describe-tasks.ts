@@ -1,76 +1,105 @@
 import { AREA_NOUNS } from '@/content/area-nouns';
 import { AREA_IDEAS, AREA_SUMMARIES, PARTIAL_AREA_SUMMARIES } from '@/content/recap-suggestions';
-import { CHECK_IN_TEXT, SECOND_EXAMPLES, TASK_PATTERN_TEXTS } from '@/content/recap-task-patterns';
+import {
+  AREA_INTROS,
+  CHECK_IN_TEXT,
+  SECOND_EXAMPLES,
+  TASK_PATTERN_TEXTS,
+  type TaskPatternKind,
+} from '@/content/recap-task-patterns';
 import { TASKS_BY_AREA } from '@/content/tasks';
 import { getMoodValues, type TemplateValues } from '@/lib/plan/library/template';
 import { getCyclicItem, pickItem } from '@/lib/plan/library/variation';
+import type { DateString } from '@/types/journal';
 
 import { findTaskPatterns, type TaskPattern } from './find-task-patterns';
 import { fillVariant, formatAreas, formatDay, formatDayCount, quotePhrase } from './format-values';
 import { groupByArea, type DatedTask, type Period } from './period';
 
 export interface TaskDescription {
-  /** In reading order. The first starts with a sentence that is complete by itself. */
-  passages: string[];
+  /** In reading order. Any prefix is a complete text. */
+  sentences: string[];
   suggestion: string;
+  /** The date that `sentences` name. They name at most one. */
+  namedDate: DateString | null;
 }
 
 const MAX_LISTED_AREA_COUNT = 3;
+/** The patterns whose headline needs no example and does not repeat the area summary. */
+const SECOND_HEADLINE_KINDS: TaskPatternKind[] = [
+  'lowMoodDays',
+  'shortTasks',
+  'longTasks',
+  'completeArea',
+  'fullDay',
+  'firstTask',
+  'everyDay',
+];
 
-function getTaskValues({ text, area, day }: DatedTask, period: Period): TemplateValues {
-  const libraryTask = TASKS_BY_AREA[area].find((task) => task.text === text);
+function findPastTense({ text, area }: DatedTask): string | undefined {
+  return TASKS_BY_AREA[area].find((task) => task.text === text)?.pastTense;
+}
+
+function formatAction(task: DatedTask): string {
+  return findPastTense(task) ?? `ticked off ${quotePhrase(task.text)}`;
+}
+
+/** Joins `example` with another library task of its area from `tasks`, if there is one. */
+function formatActions(example: DatedTask, tasks: DatedTask[]): string {
+  const action = formatAction(example);
+  const otherTask = tasks.find(
+    (task) => task.area === example.area && task.text !== example.text && findPastTense(task),
+  );
+  if (!otherTask) return action;
+  const actions = [action, formatAction(otherTask)];
+  // A second "and" makes the sentence hard to read.
+  return actions.some((text) => text.includes(' and ')) ? action : actions.join(' and ');
+}
+
+function getTaskValues(example: DatedTask, tasks: DatedTask[], period: Period): TemplateValues {
+  const { text, area, day } = example;
   return {
     ...getMoodValues(day.mood),
     task: quotePhrase(text),
-    action: libraryTask?.pastTense ?? `did ${quotePhrase(text)}`,
+    action: formatAction(example),
+    actions: formatActions(example, tasks),
     area: AREA_NOUNS[area],
+    areaName: area,
+    areaIntro: AREA_INTROS[area],
     areaIdea: getCyclicItem(AREA_IDEAS[area], period.index),
     day: formatDay(day.date, period.kind),
   };
 }
 
+/** Picks from the area with the most `tasks`, so that the example is representative. */
 function pickExample(tasks: DatedTask[], period: Period): DatedTask {
-  return pickItem(tasks, `${period.index}`);
+  return pickItem(getCyclicItem(groupByArea(tasks), 0).tasks, `${period.index}`);
 }
 
-function listOtherTasks(tasks: DatedTask[], example: DatedTask): DatedTask[] {
-  return tasks.filter(({ text, day }) => text !== example.text && day !== example.day);
+function getPatternValues({ examples, values }: TaskPattern, period: Period): TemplateValues {
+  return { ...values, ...getTaskValues(pickExample(examples, period), examples, period) };
 }
 
-function describePattern(
-  pattern: TaskPattern,
-  example: DatedTask,
-  period: Period,
-): TaskDescription {
-  const { headlines, examples, suggestions } = TASK_PATTERN_TEXTS[pattern.kind];
-  const values = { ...pattern.values, ...getTaskValues(example, period) };
-  return {
-    passages: [
-      `${fillVariant(headlines, period, values)} ${fillVariant(examples, period, values)}`,
-    ],
-    suggestion: fillVariant(suggestions, period, values),
-  };
-}
-
-function describeSecondExample(firstExample: DatedTask, period: Period): string[] {
-  const tasks = listOtherTasks(period.doneTasks, firstExample).filter(
+function describeSecondArea(firstExample: DatedTask, period: Period): string[] {
+  const tasks = period.doneTasks.filter(
     ({ area, day }) => area !== firstExample.area && period.quotableDays.includes(day),
   );
   if (tasks.length === 0) return [];
-  return [fillVariant(SECOND_EXAMPLES, period, getTaskValues(pickExample(tasks, period), period))];
+  return [
+    fillVariant(SECOND_EXAMPLES, period, getTaskValues(pickExample(tasks, period), tasks, period)),
+  ];
 }
 
-function describeSecondPattern(
-  patterns: TaskPattern[],
-  firstExample: DatedTask,
-  period: Period,
-): string[] {
-  for (const pattern of patterns) {
-    const examples = listOtherTasks(pattern.examples, firstExample);
-    if (examples.length > 0)
-      return describePattern(pattern, pickExample(examples, period), period).passages;
-  }
-  return [];
+function describeSecondPattern(patterns: TaskPattern[], period: Period): string[] {
+  const pattern = patterns.find(({ kind }) => SECOND_HEADLINE_KINDS.includes(kind));
+  if (!pattern) return [];
+  return [
+    fillVariant(
+      TASK_PATTERN_TEXTS[pattern.kind].headlines,
+      period,
+      getPatternValues(pattern, period),
+    ),
+  ];
 }
 
 function summarizeAreas(period: Period): string[] {
@@ -85,8 +114,9 @@ function summarizeAreas(period: Period): string[] {
 function describeCheckIns(period: Period): TaskDescription {
   const dayCount = formatDayCount(period.days.length);
   return {
-    passages: [fillVariant(CHECK_IN_TEXT.headlines, period, { dayCount })],
+    sentences: [fillVariant(CHECK_IN_TEXT.headlines, period, { dayCount })],
     suggestion: fillVariant(CHECK_IN_TEXT.suggestions, period),
+    namedDate: null,
   };
 }
 
@@ -94,11 +124,24 @@ export function describeTasks(period: Period): TaskDescription {
   const [pattern, ...otherPatterns] = findTaskPatterns(period);
   if (!pattern) return describeCheckIns(period);
 
+  const { headlines, examples, suggestions } = TASK_PATTERN_TEXTS[pattern.kind];
   const example = pickExample(pattern.examples, period);
-  const { passages, suggestion } = describePattern(pattern, example, period);
-  const furtherPassages =
+  const values = getPatternValues(pattern, period);
+  const secondArea = describeSecondArea(example, period);
+  const furtherSentences =
     period.kind === 'week'
-      ? describeSecondExample(example, period)
-      : [...describeSecondPattern(otherPatterns, example, period), ...summarizeAreas(period)];
-  return { passages: [...passages, ...furtherPassages], suggestion };
+      ? secondArea
+      : [
+          ...(pattern.kind === 'leadingArea' ? secondArea : summarizeAreas(period)),
+          ...describeSecondPattern(otherPatterns, period),
+        ];
+  return {
+    sentences: [
+      fillVariant(headlines, period, values),
+      fillVariant(examples, period, values),
+      ...furtherSentences,
+    ],
+    suggestion: fillVariant(suggestions, period, values),
+    namedDate: examples.some((template) => template.includes('{day}')) ? example.day.date : null,
+  };
 }

@@ -3,13 +3,15 @@ import { addDays, formatWeekday } from '@/lib/day/dates';
 import { getMoodLevel } from '@/lib/plan/library/mood-level';
 import { getMoodValues, type TemplateValues } from '@/lib/plan/library/template';
 import { findMaxItem, rotateItems } from '@/lib/plan/library/variation';
-import { MOODS, type Day } from '@/types/journal';
+import { MOODS, type DateString, type Day } from '@/types/journal';
 
 import { formatDay } from './format-values';
 import type { Period } from './period';
 
 export interface MoodPattern {
   kind: MoodPatternKind;
+  /** The date that the statement names, if any. */
+  date?: DateString;
   values?: TemplateValues;
 }
 
@@ -64,6 +66,7 @@ function findRebound({ days, kind }: Period): MoodPattern | null {
       const nextMood = getMoodValues(nextDay.mood).mood;
       return {
         kind: 'rebound',
+        date: day.date,
         values: { ...getMoodValues(day.mood), nextMood, day: formatDay(day.date, kind) },
       };
     }
@@ -75,7 +78,7 @@ function findBestDay({ days, kind }: Period): MoodPattern | null {
   const { mood, date } = findMaxItem(days, (day) => day.mood);
   const isUnique = days.filter((day) => day.mood === mood).length === 1;
   if (!isUnique || getMoodLevel(mood) !== 'high') return null;
-  return { kind: 'bestDay', values: { ...getMoodValues(mood), day: formatDay(date, kind) } };
+  return { kind: 'bestDay', date, values: { ...getMoodValues(mood), day: formatDay(date, kind) } };
 }
 
 export function summarizeMoods({ days }: Period): MoodPattern {

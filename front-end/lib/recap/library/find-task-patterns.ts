@@ -67,14 +67,17 @@ function getDoneRate(tasks: DatedTask[]): number {
   return tasks.filter(isDone).length / tasks.length;
 }
 
-function findLowMoodTasks({ doneTasks }: Period): TaskPattern {
-  return {
-    kind: 'lowMood',
-    examples: doneTasks.filter(({ day }) => getMoodLevel(day.mood) === 'low'),
-  };
+function findLowMoodTasks({ doneTasks, quotableDays }: Period): TaskPattern {
+  const examples = doneTasks.filter(
+    ({ day }) => getMoodLevel(day.mood) === 'low' && quotableDays.includes(day),
+  );
+  const dayCount = new Set(examples.map(({ day }) => day)).size;
+  return { kind: dayCount > 1 ? 'lowMoodDays' : 'lowMood', examples };
 }
 
-function findSwappedTasks({ doneTasks }: Period): TaskPattern {
+function findSwappedTasks({ doneTasks, kind }: Period): TaskPattern | null {
+  // The text describes a single swap, which is not representative of a month.
+  if (kind === 'month') return null;
   return { kind: 'swappedTasks', examples: doneTasks.filter((task) => task.swapped) };
 }
 
@@ -90,11 +93,10 @@ function findRepeatedTask({ doneTasks, kind }: Period): TaskPattern | null {
     .map(({ text, area }) => doneTasks.filter((task) => task.text === text && task.area === area))
     .sort((first, second) => second.length - first.length);
   if (!examples || examples.length < MIN_REPEAT_COUNT[kind]) return null;
-  const times = examples.length === 2 ? 'twice' : `${formatNumber(examples.length)} times`;
   return {
     kind: 'repeatedTask',
     examples,
-    values: { times, dayCount: formatDayCount(examples.length) },
+    values: { dayCount: formatDayCount(examples.length) },
   };
 }
 

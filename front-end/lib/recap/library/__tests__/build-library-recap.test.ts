@@ -7,6 +7,7 @@ import { buildClosedDay } from '@/test/setup/build-day';
 import { AREAS, MOODS } from '@/types/journal';
 
 import { buildLibraryRecap } from '../build-library-recap';
+import { formatDay } from '../format-values';
 import { buildDays, MONDAY, updateTasks } from './build-days';
 
 const taskArbitrary = fc.record({
@@ -92,6 +93,21 @@ describe.each(['week', 'month'])('every %s recap', (kind) => {
     });
   });
 
+  it('stays within the sentence limit', () => {
+    checkRecaps(kind, ({ worked }) =>
+      expect(worked.split('. ').length).toBeLessThanOrEqual(kind === 'week' ? 3 : 5),
+    );
+  });
+
+  it('names dates in ascending order', () => {
+    checkRecaps(kind, ({ worked }, days) => {
+      const offsets = days
+        .map(({ date }) => worked.search(new RegExp(`${formatDay(date, kind)}\\b`)))
+        .filter((offset) => offset >= 0);
+      expect(offsets).toEqual([...offsets].sort((first, second) => first - second));
+    });
+  });
+
   it('starts with a sentence short enough for a preview', () => {
     checkRecaps(kind, ({ worked }) => expect(worked).toMatch(/^[A-Z][^.“]{10,90}\.( |$)/));
   });
@@ -115,7 +131,9 @@ describe('buildLibraryRecap', () => {
   it('quotes any other task without its full stop or nested double quotes', () => {
     const days = updateTasks(DAYS, () => ({ text: 'Say “hello”.' }));
 
-    expect(buildLibraryRecap({ kind: 'week', days }).worked).toContain("you did “Say 'hello'”");
+    expect(buildLibraryRecap({ kind: 'week', days }).worked).toContain(
+      "you ticked off “Say 'hello'”",
+    );
   });
 
   it('keeps braces in a task as text', () => {

@@ -49,6 +49,10 @@ describe('findTaskPatterns', () => {
     expect(findKinds(buildDays({ moods: [2, 4], done: ['x--', '---'] }))).toContain('lowMood');
   });
 
+  it('finds tasks that were done on several low days', () => {
+    expect(findKinds(buildDays({ moods: [2, 1], done: ['x--', '-x-'] }))).toContain('lowMoodDays');
+  });
+
   it('ignores a low mood on a day with nothing done', () => {
     expect(findKinds(buildDays({ moods: [2, 4], done: ['---', 'x--'] }))).not.toContain('lowMood');
   });
