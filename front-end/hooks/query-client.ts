@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { showToast } from './feedback';
 
-export function showSaveFailure(): void {
+function showSaveFailure(): void {
   showToast("That didn't save. Nothing is lost, so please try again.");
 }
 

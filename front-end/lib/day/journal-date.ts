@@ -6,7 +6,7 @@ import { getWallClock } from './wall-clock';
 
 export const DAY_START_HOUR = 4;
 export const DAY_START_TIME = '04:00';
-export const EVENING_START_HOUR = 15;
+const EVENING_START_HOUR = 15;
 export const EVENING_START_TIME = '15:00';
 
 export interface JournalTime {
