@@ -14,6 +14,6 @@ export function playHaptic(kind: keyof typeof HAPTICS): void {
 }
 
 export function showToast(message: string): void {
-  Toast.show({ type: 'notice', text1: message });
+  Toast.show({ text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }

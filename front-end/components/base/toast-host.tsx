@@ -24,7 +24,14 @@ const TOAST_CONFIG: ToastConfig = {
 /** Renders the messages of `showToast`. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + HEADER_HEIGHT} visibilityTime={4500} />;
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      topOffset={top + HEADER_HEIGHT}
+      visibilityTime={4500}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
